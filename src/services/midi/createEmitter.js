@@ -1,0 +1,15 @@
+/** Returns a list of listeners. `subscribe(listener)` returns the function that removes it. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(event) {
+      listeners.forEach((listener) => listener(event));
+    },
+  };
+}
