@@ -62,10 +62,11 @@ export function createFakeMidiBridge({ clock, hostTimeOffsetMs = 0 }) {
       outputEmitter.emit(message);
     },
 
-    cancelPendingMessages() {
+    cancelPendingMessages(portIds) {
       const nowMs = clock.getMonotonicMs();
       for (let index = sentMessages.length - 1; index >= 0; index -= 1) {
-        if (sentMessages[index].timestampMs > nowMs) {
+        const { portId, timestampMs } = sentMessages[index];
+        if (timestampMs > nowMs && portIds.includes(portId)) {
           sentMessages.splice(index, 1);
         }
       }
