@@ -1,0 +1,43 @@
+import { SCALES, SEMITONES_PER_OCTAVE } from '../../constants/music';
+
+/** Returns what the Library lists and searches without reading the jam's file. */
+export function createSummary({ id, name, updatedAt, bpm, keyRoot, scale }) {
+  return { id, name, updatedAt, bpm, keyRoot, scale };
+}
+
+/** `problem` is 'damaged' or 'newerSchema'. The last known name and date are kept. */
+export function createProblemSummary(id, problem, { name = '', updatedAt = '' } = {}) {
+  return { id, name, updatedAt, problem };
+}
+
+/** Checks a stored summary. A zod schema would take longer than the rest of opening the Library. */
+export function isValidSummary(summary) {
+  const { id, name, updatedAt, problem, keyRoot, scale } = summary;
+  const hasKey = keyRoot >= 0 && keyRoot < SEMITONES_PER_OCTAVE && SCALES.includes(scale);
+  return (
+    typeof id === 'string' &&
+    typeof name === 'string' &&
+    typeof updatedAt === 'string' &&
+    (hasKey || problem !== undefined)
+  );
+}
+
+/** Returns `summaries`, which is sorted by last edit, with `summary` added or replaced. */
+export function insertSummary(summaries, summary) {
+  const index = summaries.findIndex(({ id }) => id === summary.id);
+  const previousSummary = summaries[index];
+  if (JSON.stringify(previousSummary) === JSON.stringify(summary)) {
+    return summaries;
+  }
+  const nextSummaries = [...summaries];
+  if (previousSummary?.updatedAt === summary.updatedAt) {
+    nextSummaries[index] = summary;
+    return nextSummaries;
+  }
+  if (previousSummary) {
+    nextSummaries.splice(index, 1);
+  }
+  const olderIndex = nextSummaries.findIndex(({ updatedAt }) => updatedAt <= summary.updatedAt);
+  nextSummaries.splice(olderIndex === -1 ? nextSummaries.length : olderIndex, 0, summary);
+  return nextSummaries;
+}
