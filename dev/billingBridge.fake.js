@@ -36,7 +36,7 @@ export function createFakeBillingBridge({ isOwned = false } = {}) {
 
   function changePurchaseState(currentState, nextState) {
     if (purchase?.state === currentState) {
-      purchase = { ...purchase, state: nextState };
+      purchase = { ...purchase, state: nextState, isFinished: false };
       listeners.forEach((listener) => listener({ purchases: [purchase] }));
     }
   }
@@ -55,10 +55,10 @@ export function createFakeBillingBridge({ isOwned = false } = {}) {
         throw new Error('The fake store declined the payment');
       }
       if (outcome === 'cancel') {
-        return { result: 'cancelled', purchases: [] };
+        return { result: 'cancelled' };
       }
       if (getActivePurchases().length > 0) {
-        return { result: 'alreadyOwned', purchases: [] };
+        return { result: 'alreadyOwned' };
       }
       purchase = createPurchase({
         state: outcome === 'pending' ? 'pending' : 'purchased',

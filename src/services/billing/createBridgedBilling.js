@@ -28,6 +28,14 @@ function resolveOwnership(purchases) {
 export function createBridgedBilling(bridge) {
   const getOwnership = async () => resolveOwnership(await bridge.queryPurchases());
 
+  /** StoreKit redelivers a refund at every launch until it is finished, which covers a failure. */
+  function finishRevokedPurchases(purchases) {
+    const revokedPurchases = purchases.filter(({ state }) => state === 'revoked');
+    return Promise.allSettled(
+      revokedPurchases.map(({ purchaseId }) => bridge.finishPurchase(purchaseId))
+    );
+  }
+
   return {
     getOwnership,
 
@@ -61,6 +69,7 @@ export function createBridgedBilling(bridge) {
     /** Calls `listener(ownership)` on an approval, a refund or a purchase on another device. */
     subscribeToOwnership(listener) {
       const subscription = bridge.addListener('onPurchasesUpdated', ({ purchases }) => {
+        finishRevokedPurchases(purchases);
         if (purchases.some(isProPurchase)) {
           listener(resolveOwnership(purchases));
         }

@@ -1,6 +1,6 @@
 import { createJsonDocument } from '../storage/createJsonDocument';
 
-const ENTITLEMENT_PATH = 'entitlement';
+const ENTITLEMENT_PATH = 'entitlement.json';
 
 export const NO_ENTITLEMENT = { pro: false, purchaseId: null, verifiedAt: null };
 

@@ -35,6 +35,7 @@ export function createExportStore({
   clock,
 }) {
   let abortController = null;
+  let isResultDiscarded = false;
 
   return createStore((set, get) => {
     function reportProgress(snapshot) {
@@ -87,12 +88,13 @@ export function createExportStore({
           return;
         }
         abortController = new AbortController();
+        isResultDiscarded = false;
         set({ ...IDLE_STATE, status: 'exporting', format: request.format });
         keepAwake.activate(KEEP_AWAKE_TAG);
         const finalState = await runExport(request, abortController.signal);
         keepAwake.deactivate(KEEP_AWAKE_TAG);
         abortController = null;
-        set(finalState);
+        set(isResultDiscarded ? IDLE_STATE : finalState);
         await get().shareFile();
       },
 
@@ -118,9 +120,15 @@ export function createExportStore({
         }
       },
 
-      /** Forgets the last result. Its file stays, because the receiving app may still read it. */
-      clearResult() {
-        if (!abortController) {
+      /**
+       * Returns to 'idle', after cancelling a running export. A finished file stays, because the
+       * app that received it may still be reading it.
+       */
+      reset() {
+        if (abortController) {
+          isResultDiscarded = true;
+          get().cancel();
+        } else {
           set(IDLE_STATE);
         }
       },

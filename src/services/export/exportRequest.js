@@ -1,4 +1,5 @@
 import { MAX_EXPORT_BAR_COUNT, STEPS_PER_BAR, TRACKS } from '../../constants/music';
+import { getWavByteCount } from '../../formats/wavFile';
 import { getAudibleTracks } from '../../music/jam';
 import { getSection } from '../../music/sections';
 import { createSegments, getLoopSectionIds, getTotalStepCount } from '../../music/songOrder';
@@ -11,6 +12,9 @@ import { getStepSeconds } from '../../music/timing';
 
 export const MIN_EXPORT_BAR_COUNT = 0.5;
 
+const EXPORT_SAMPLE_RATE = 48000;
+const TYPICAL_TAIL_SECONDS = 2;
+
 /** Returns the sections and the natural length of `range`: 'song', 'bank' or 'section'. */
 export function resolveRange(jam, range, sectionId) {
   const sectionIds = getLoopSectionIds(jam, range, sectionId);
@@ -20,6 +24,13 @@ export function resolveRange(jam, range, sectionId) {
 /** Returns the length of the bars of `request`, without the tail. */
 export function getDurationSeconds({ jam, barCount }) {
   return barCount * STEPS_PER_BAR * getStepSeconds(jam.bpm);
+}
+
+/** Estimates the size of a mix or of stems. The tail's length is known only once rendered. */
+export function estimateAudioByteCount(request) {
+  const seconds = getDurationSeconds(request) + (request.isSeamless ? 0 : TYPICAL_TAIL_SECONDS);
+  const fileCount = request.format === 'stems' ? TRACKS.length : 1;
+  return fileCount * getWavByteCount(seconds * EXPORT_SAMPLE_RATE);
 }
 
 /** Returns the tracks that have a note within the bars of `request`, audible or not. */

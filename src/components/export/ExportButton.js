@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import Share from 'lucide-react-native/icons/share';
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '../../constants/tokens';
+import { useExporter, usePlayback, usePro } from '../../contexts/stores';
+import {
+  estimateAudioByteCount,
+  getExportedTracks,
+  getFilledTracks,
+} from '../../services/export/exportRequest';
+import AppText from '../AppText';
+import PillButton from '../PillButton';
+import { formatByteCount } from './exportText';
+import { FORMAT_OPTIONS } from './formatOptions';
+
+function describeFile(request) {
+  if (request.format === 'midi') {
+    return 'Notes, tempo and key, one track per lane';
+  }
+  return `16-bit stereo · about ${formatByteCount(estimateAudioByteCount(request))}`;
+}
+
+function describeEmptyExport(request) {
+  return getFilledTracks(request).length === 0
+    ? 'Nothing to export: these bars have no notes'
+    : 'Nothing to export: every lane with notes is silent';
+}
+
+/** Starts the export of `request`. Its caption describes the file, or why there can be none. */
+export default function ExportButton({ request }) {
+  const navigation = useNavigation();
+  const isPro = usePro((state) => state.isPro);
+  const exportJam = useExporter((state) => state.exportJam);
+  const stopPlayback = usePlayback((state) => state.stop);
+  const isEmpty = getExportedTracks(request).length === 0;
+
+  function startExport() {
+    // Rendering uses every core, so live playback would stutter.
+    stopPlayback();
+    exportJam(request);
+  }
+
+  return (
+    <View style={styles.container}>
+      {isPro ? (
+        <PillButton
+          icon={Share}
+          label={FORMAT_OPTIONS[request.format].actionLabel}
+          disabled={isEmpty}
+          onPress={startExport}
+        />
+      ) : (
+        <PillButton
+          icon={Lock}
+          label="Unlock Pro to export"
+          onPress={() => navigation.navigate('Pro', { nextRoute: 'Export' })}
+        />
+      )}
+      <AppText
+        variant="caption"
+        color={isEmpty ? palette.gold : palette.textSecondary}
+        maxFontSizeMultiplier={1.5}
+        style={styles.caption}
+      >
+        {isEmpty ? describeEmptyExport(request) : describeFile(request)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: space.sm },
+  caption: { textAlign: 'center' },
+});

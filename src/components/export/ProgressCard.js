@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '../../constants/tokens';
+import { useServices } from '../../contexts/ServicesContext';
+import { useExporter } from '../../contexts/stores';
+import { formatPercent } from '../../utils/text';
+import AppText from '../AppText';
+import Card from '../Card';
+import PillButton from '../PillButton';
+import ProgressBar from '../ProgressBar';
+import ExportWaveforms from './ExportWaveforms';
+import { FORMAT_OPTIONS } from './formatOptions';
+
+/** A running export: its waveforms, its progress and Cancel. */
+export default function ProgressCard() {
+  const { screenReader } = useServices();
+  const format = useExporter((state) => state.format);
+  const progress = useExporter((state) => state.progress);
+  const isCancelling = useExporter((state) => state.status === 'cancelling');
+  const cancel = useExporter((state) => state.cancel);
+  const { progressLabel } = FORMAT_OPTIONS[format];
+
+  useEffect(() => {
+    screenReader.announce(progressLabel);
+  }, [screenReader, progressLabel]);
+
+  return (
+    <Card style={styles.card}>
+      <ExportWaveforms format={format} />
+      <View style={styles.progress}>
+        <View aria-hidden style={styles.labels}>
+          <AppText variant="label" style={styles.title}>
+            {progressLabel}
+          </AppText>
+          <AppText variant="label" color={palette.live} style={styles.percent}>
+            {formatPercent(progress)}
+          </AppText>
+        </View>
+        <ProgressBar label={progressLabel} progress={progress} />
+      </View>
+      <PillButton
+        variant="secondary"
+        isCompact
+        label={isCancelling ? 'Cancelling…' : 'Cancel'}
+        isBusy={isCancelling}
+        onPress={cancel}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  progress: { gap: space.sm },
+  labels: { flexDirection: 'row', gap: space.sm },
+  title: { flex: 1 },
+  percent: { fontVariant: ['tabular-nums'] },
+});

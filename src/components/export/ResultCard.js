@@ -1,0 +1,73 @@
+import Check from 'lucide-react-native/icons/check';
+import Share from 'lucide-react-native/icons/share';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '../../constants/tokens';
+import { useServices } from '../../contexts/ServicesContext';
+import { useExporter } from '../../contexts/stores';
+import AppText from '../AppText';
+import Card from '../Card';
+import IconBadge from '../IconBadge';
+import PillButton from '../PillButton';
+import { formatByteCount } from './exportText';
+import ExportWaveforms from './ExportWaveforms';
+import { FORMAT_OPTIONS } from './formatOptions';
+
+const SHARE_FAILURE_MESSAGE = 'The share sheet didn’t open. Your file is safe, so try again.';
+
+/** A finished export: its waveforms, its file, and the way to share it again. */
+export default function ResultCard() {
+  const { screenReader } = useServices();
+  const { format, file, hasShareFailed, shareFile, reset } = useExporter((state) => state);
+  const { doneLabel } = FORMAT_OPTIONS[format];
+
+  useEffect(() => {
+    screenReader.announce(hasShareFailed ? SHARE_FAILURE_MESSAGE : doneLabel);
+  }, [screenReader, doneLabel, hasShareFailed]);
+
+  return (
+    <Card style={styles.card}>
+      <ExportWaveforms format={format} />
+      <View style={styles.summary}>
+        <IconBadge icon={Check} />
+        <View style={styles.text}>
+          <AppText variant="label" role="heading">
+            {doneLabel}
+          </AppText>
+          <AppText variant="caption" color={palette.textSecondary}>
+            {`${file.name} · ${formatByteCount(file.byteCount)}`}
+          </AppText>
+        </View>
+      </View>
+      {hasShareFailed && (
+        <AppText variant="caption" color={palette.error}>
+          {SHARE_FAILURE_MESSAGE}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        <PillButton
+          isCompact
+          icon={Share}
+          label="Share again"
+          onPress={shareFile}
+          style={styles.action}
+        />
+        <PillButton
+          isCompact
+          variant="secondary"
+          label="New export"
+          onPress={reset}
+          style={styles.action}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 14 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1, gap: 3 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1, paddingHorizontal: 14 },
+});

@@ -1,0 +1,87 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette, radii, space } from '../../constants/tokens';
+import { useEditor } from '../../contexts/stores';
+import { EXAMPLES } from '../../music/examples';
+import { createGlow, setColorAlpha } from '../../utils/color';
+import AppText from '../AppText';
+import SectionThumbnail from '../SectionThumbnail';
+
+const GRADIENT_COLORS = ['#b04fd9', palette.primary];
+const GRADIENT_END = { x: 0.75, y: 0.7 };
+const MIN_PICTURED_NOTE_COUNT = 8;
+
+function findFullestSection(jam) {
+  return jam?.sections.reduce(
+    (fullest, section) => (section.notes.length > fullest.notes.length ? section : fullest),
+    jam.sections[0]
+  );
+}
+
+/** Returns the user's own notes to picture, or an example's while the jam is nearly empty. */
+function selectPicture(openJam) {
+  const noteCount = findFullestSection(openJam)?.notes.length ?? 0;
+  const jam = noteCount >= MIN_PICTURED_NOTE_COUNT ? openJam : EXAMPLES[0].createJam();
+  return { jam, section: findFullestSection(jam) };
+}
+
+/** The gradient card of the Pro screen, with a picture of the open jam. */
+export default function ProHero({ pictureHeight }) {
+  const openJam = useEditor((state) => state.jam);
+  const picture = useMemo(() => selectPicture(openJam), [openJam]);
+  const [pictureWidth, setPictureWidth] = useState(0);
+
+  return (
+    <View style={styles.glow}>
+      <LinearGradient
+        colors={GRADIENT_COLORS}
+        start={{ x: 0, y: 0 }}
+        end={GRADIENT_END}
+        style={styles.card}
+      >
+        <View style={styles.frame}>
+          <View
+            style={[styles.picture, { height: pictureHeight }]}
+            onLayout={(event) => setPictureWidth(event.nativeEvent.layout.width)}
+          >
+            <SectionThumbnail {...picture} width={pictureWidth} height={pictureHeight} />
+          </View>
+        </View>
+        <View style={styles.text}>
+          <View accessible role="heading" aria-label="Tonetile Pro" style={styles.title}>
+            <AppText variant="title" maxFontSizeMultiplier={1.5}>
+              Tonetile
+            </AppText>
+            <View style={styles.badge}>
+              <AppText variant="subheading" color={palette.textOnBright} style={styles.badgeText}>
+                PRO
+              </AppText>
+            </View>
+          </View>
+          <AppText>Take your jams anywhere.</AppText>
+        </View>
+      </LinearGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  glow: { borderRadius: radii.sheet, boxShadow: createGlow(palette.primary, 36) },
+  card: { gap: space.md, padding: space.screen, borderRadius: radii.sheet },
+  frame: {
+    padding: 12,
+    borderRadius: radii.card,
+    backgroundColor: setColorAlpha(palette.background, 0.9),
+  },
+  picture: { overflow: 'hidden' },
+  text: { gap: space.xs },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  badge: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: radii.control,
+    backgroundColor: palette.gold,
+  },
+  badgeText: { fontSize: 14 },
+});

@@ -1,0 +1,66 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import PageScreen from '../components/PageScreen';
+import BenefitList from '../components/pro/BenefitList';
+import ProHero from '../components/pro/ProHero';
+import PurchaseActions from '../components/pro/PurchaseActions';
+import UnlockedActions from '../components/pro/UnlockedActions';
+import { space } from '../constants/tokens';
+import { usePro, useProStore } from '../contexts/stores';
+import { useDeviceLayout } from '../hooks/useDeviceLayout';
+import { clampNumber } from '../utils/math';
+
+const MAX_WIDTHS = { oneColumn: 560, twoColumns: 980 };
+/** With larger text a fixed footer would cover most of a phone's screen. */
+const MAX_FOOTER_FONT_SCALE = 1.3;
+
+/** Sells and restores Pro. Once unlocked, it continues to the route `nextRoute`, if given. */
+export default function ProScreen({ navigation, route }) {
+  const proStore = useProStore();
+  const isPro = usePro((state) => state.isPro);
+  const isFocused = useIsFocused();
+  const { height, fontScale, isLandscape, isTablet } = useDeviceLayout();
+  const nextRoute = route.params?.nextRoute;
+
+  useEffect(() => {
+    proStore.getState().loadPrice();
+    return proStore.getState().dismissRestoreNotice;
+  }, [proStore]);
+
+  useEffect(() => {
+    if (isPro && isFocused && nextRoute) {
+      navigation.popTo(nextRoute);
+    }
+  }, [isPro, isFocused, nextRoute, navigation]);
+
+  const actions = isPro ? <UnlockedActions /> : <PurchaseActions />;
+  const hasFooter = !isLandscape && !isTablet && fontScale <= MAX_FOOTER_FONT_SCALE;
+  const pictureHeight = clampNumber(height * (isTablet ? 0.26 : 0.15), 72, 260);
+
+  return (
+    <PageScreen
+      isModal
+      footer={hasFooter ? actions : null}
+      maxWidth={isLandscape ? MAX_WIDTHS.twoColumns : MAX_WIDTHS.oneColumn}
+    >
+      <View style={[styles.content, isTablet && styles.centered, isLandscape && styles.columns]}>
+        <View style={isLandscape && styles.column}>
+          <ProHero pictureHeight={pictureHeight} />
+        </View>
+        <View style={[styles.details, isLandscape && styles.column]}>
+          <BenefitList isUnlocked={isPro} />
+          {!hasFooter && actions}
+        </View>
+      </View>
+    </PageScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.screen },
+  centered: { marginVertical: 'auto', paddingBottom: space.xl * 2 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  column: { flex: 1 },
+  details: { gap: space.screen },
+});
