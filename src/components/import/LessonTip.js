@@ -1,0 +1,17 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { palette } from '../../constants/tokens';
+import OptionRow from '../OptionRow';
+
+/** What to try in a lesson. */
+export default function LessonTip({ description }) {
+  return (
+    <OptionRow
+      accessible
+      icon={Lightbulb}
+      iconColor={palette.gold}
+      highlightColor={palette.gold}
+      title="Try this"
+      description={description}
+    />
+  );
+}

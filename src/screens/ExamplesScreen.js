@@ -1,0 +1,59 @@
+import CardColumns from '../components/examples/CardColumns';
+import LessonCard from '../components/examples/LessonCard';
+import SongCard from '../components/examples/SongCard';
+import GroupHeading from '../components/GroupHeading';
+import PageScreen from '../components/PageScreen';
+import { useDeviceLayout } from '../hooks/useDeviceLayout';
+import { EXAMPLES } from '../music/examples';
+import { clampNumber } from '../utils/math';
+import { memoizeByIdentity } from '../utils/memoize';
+
+const MAX_PAGE_WIDTH = 1080;
+
+/** Window width per column, at the default text size. */
+const SONG_COLUMN_WIDTH = 180;
+const LESSON_COLUMN_WIDTH = 380;
+const MAX_SONG_COLUMN_COUNT = 4;
+const MAX_LESSON_COLUMN_COUNT = 2;
+
+const SONGS = EXAMPLES.filter(({ kind }) => kind === 'song');
+const LESSONS = EXAMPLES.filter(({ kind }) => kind === 'lesson');
+
+const getExampleJam = memoizeByIdentity((example) => example.createJam());
+
+/** The bundled songs and lessons. Each one opens in the Import preview. */
+export default function ExamplesScreen({ navigation }) {
+  const { width, fontScale, isTablet } = useDeviceLayout();
+  const countColumns = (columnWidth, maxCount) =>
+    clampNumber(Math.floor(width / (columnWidth * fontScale)), 1, maxCount);
+
+  const getCardProps = (example) => ({
+    example,
+    jam: getExampleJam(example),
+    onPress: () =>
+      navigation.navigate('Import', { source: { type: 'example', exampleId: example.id } }),
+  });
+
+  return (
+    <PageScreen
+      title="Examples"
+      subtitle="Play one, then load a copy and make it yours"
+      maxWidth={MAX_PAGE_WIDTH}
+    >
+      <GroupHeading>Songs</GroupHeading>
+      <CardColumns
+        items={SONGS}
+        columnCount={countColumns(SONG_COLUMN_WIDTH, MAX_SONG_COLUMN_COUNT)}
+        renderCard={(song) => (
+          <SongCard {...getCardProps(song)} pictureHeight={isTablet ? 130 : 100} />
+        )}
+      />
+      <GroupHeading>Lessons</GroupHeading>
+      <CardColumns
+        items={LESSONS}
+        columnCount={countColumns(LESSON_COLUMN_WIDTH, MAX_LESSON_COLUMN_COUNT)}
+        renderCard={(lesson) => <LessonCard {...getCardProps(lesson)} />}
+      />
+    </PageScreen>
+  );
+}
