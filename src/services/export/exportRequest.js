@@ -4,6 +4,7 @@ import { getAudibleTracks } from '../../music/jam';
 import { getSection } from '../../music/sections';
 import { createSegments, getLoopSectionIds, getTotalStepCount } from '../../music/songOrder';
 import { getStepSeconds } from '../../music/timing';
+import { getFrameCount } from '../audio/audioFormat';
 
 /**
  * An export request is { format, jam, sectionIds, barCount, isSeamless }. `format` is 'mix',
@@ -12,7 +13,6 @@ import { getStepSeconds } from '../../music/timing';
 
 export const MIN_EXPORT_BAR_COUNT = 0.5;
 
-const EXPORT_SAMPLE_RATE = 48000;
 const TYPICAL_TAIL_SECONDS = 2;
 
 /** Returns the sections and the natural length of `range`: 'song', 'bank' or 'section'. */
@@ -30,7 +30,7 @@ export function getDurationSeconds({ jam, barCount }) {
 export function estimateAudioByteCount(request) {
   const seconds = getDurationSeconds(request) + (request.isSeamless ? 0 : TYPICAL_TAIL_SECONDS);
   const fileCount = request.format === 'stems' ? TRACKS.length : 1;
-  return fileCount * getWavByteCount(seconds * EXPORT_SAMPLE_RATE);
+  return fileCount * getWavByteCount(getFrameCount(seconds));
 }
 
 /** Returns the tracks that have a note within the bars of `request`, audible or not. */
