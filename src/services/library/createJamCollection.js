@@ -4,7 +4,8 @@ import { createJamRepository } from './createJamRepository';
 
 /**
  * All jams: the stored files, overlaid with the versions that are not written yet, and an index
- * that follows every read and write. Callers must not run two of its async methods at once.
+ * that follows every read and write. Callers run `readJam`, `readPreview`, `saveJam` and
+ * `deleteJam` one at a time.
  */
 export function createJamCollection({ fileStore, onSummariesChange, onFailingChange }) {
   const repository = createJamRepository({ fileStore });
@@ -41,7 +42,6 @@ export function createJamCollection({ fileStore, onSummariesChange, onFailingCha
 
     /** Resolves to the ids that must be read to bring the index in line with the files. */
     async listUnverifiedIds() {
-      await index.load();
       return index.getUnverifiedIds(await repository.listJamIds());
     },
 

@@ -25,14 +25,14 @@ export function createJamRepository({ fileStore }) {
     return { ...jam, id: jamId };
   }
 
-  /** Resolves to `{ jam }`, or to `{ problem }`: 'missing', 'damaged' or 'newerSchema'. */
+  /** Resolves to `{ jam, isRolledBack }`, or to `{ problem }`: 'missing', 'damaged' or 'newerSchema'. */
   async function readStoredJam(jamId, unpack) {
-    const { value, unreadableTexts } = await getDocument(jamId).inspect();
+    const { value, unreadableTexts, isRolledBack } = await getDocument(jamId).inspect();
     if (value === null) {
       return { problem: unreadableTexts.length > 0 ? 'damaged' : 'missing' };
     }
     try {
-      return { jam: unpackStoredJam(jamId, value, unpack) };
+      return { jam: unpackStoredJam(jamId, value, unpack), isRolledBack };
     } catch (error) {
       if (!(error instanceof JamDataError)) {
         throw error;

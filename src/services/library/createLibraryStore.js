@@ -4,11 +4,15 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import {
   DELETE_FAILED_TOAST,
   JAM_PROBLEM_TOASTS,
+  ROLLED_BACK_TOAST,
   SAVE_FAILED_TOAST,
   SAVE_RECOVERED_TOAST,
 } from '../storage/storageToasts';
 import { createJamCollection } from './createJamCollection';
 import { getCopyName, getNewJamName } from './jamNames';
+
+/** With more jams to read than this, the list is hidden instead of reordering after each one. */
+const MAX_BACKGROUND_READ_COUNT = 20;
 
 /**
  * The user's jams: autosaves the editor's jam and holds the Library's list and actions. Actions
@@ -51,6 +55,9 @@ export function createLibraryStore({
     if (jam?.id !== previousJam?.id) {
       uneditedJam = null;
       getPreferences().setPreferences({ lastOpenJamId: jam?.id ?? null });
+    }
+    // Launch refreshes the last open jam's summary, so only the jam being left needs it saved.
+    if (previousJam && jam?.id !== previousJam.id) {
       collection.scheduleIndexSave();
     }
   });
@@ -62,7 +69,13 @@ export function createLibraryStore({
 
   async function verifyIndex() {
     try {
-      for (const jamId of await runTask(collection.listUnverifiedIds)) {
+      await collection.loadIndex();
+      store.setState({ status: collection.getSummaries().length > 0 ? 'ready' : 'loading' });
+      const jamIds = await collection.listUnverifiedIds();
+      if (jamIds.length > MAX_BACKGROUND_READ_COUNT) {
+        store.setState({ status: 'loading' });
+      }
+      for (const jamId of jamIds) {
         await runTask(() => collection.readPreview(jamId));
       }
       collection.scheduleIndexSave();
@@ -85,7 +98,10 @@ export function createLibraryStore({
     if (getOpenJam()?.id === jamId) {
       return getOpenJam();
     }
-    const { jam = null, problem } = await collection.readJam(jamId);
+    const { jam = null, problem, isRolledBack } = await collection.readJam(jamId);
+    if (isRolledBack) {
+      showToast(ROLLED_BACK_TOAST);
+    }
     if (problem) {
       showToast(JAM_PROBLEM_TOASTS[problem]);
     }
@@ -170,10 +186,12 @@ export function createLibraryStore({
     }
     try {
       await collection.deleteJam(jamId);
-      unsetTemplate(jamId);
     } catch {
       showToast(DELETE_FAILED_TOAST);
+      return false;
     }
+    unsetTemplate(jamId);
+    return true;
   }
 
   async function loadPreview(jamId) {
@@ -191,6 +209,7 @@ export function createLibraryStore({
     importJam: (content) => runTask(() => importJam(content)),
     renameJam: (jamId, text) => runTask(() => renameJam(jamId, text)),
     duplicateJam: (jamId) => runTask(() => duplicateJam(jamId)),
+    /** Resolves to false if the jam could not be deleted. */
     deleteJam: (jamId) => runTask(() => deleteJam(jamId)),
     setTemplate: (templateJamId) => getPreferences().setPreferences({ templateJamId }),
     unsetTemplate,

@@ -1,5 +1,10 @@
 import { MAX_NAME_LENGTH } from '../../constants/music';
 
+/** Returns the length of the name that `text` gives, before it is cut to MAX_NAME_LENGTH. */
+export function getNameLength(text) {
+  return Array.from(text.replace(/\s+/g, ' ').trim()).length;
+}
+
 /** Returns "Jam N", where N is one more than the highest number among `names`. */
 export function getNewJamName(names) {
   const highestNumber = names.reduce(

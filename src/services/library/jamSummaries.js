@@ -1,4 +1,5 @@
 import { SCALES, SEMITONES_PER_OCTAVE } from '../../constants/music';
+import { memoizeByIdentity } from '../../utils/memoize';
 
 /** Returns what the Library lists and searches without reading the jam's file. */
 export function createSummary({ id, name, updatedAt, bpm, keyRoot, scale }) {
@@ -19,6 +20,26 @@ export function isValidSummary(summary) {
     typeof name === 'string' &&
     typeof updatedAt === 'string' &&
     (hasKey || problem !== undefined)
+  );
+}
+
+function foldText(text) {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+const getFoldedName = memoizeByIdentity((summary) => foldText(summary.name));
+
+/** Returns the summaries whose name has every word of `query`, ignoring case and accents. */
+export function searchSummaries(summaries, query) {
+  const words = foldText(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) {
+    return summaries;
+  }
+  return summaries.filter((summary) =>
+    words.every((word) => getFoldedName(summary).includes(word))
   );
 }
 

@@ -9,6 +9,9 @@ export function getDocumentName(fileName) {
   return fileName.match(/^(.+)\.\d+\.json$/)?.[1];
 }
 
+/** The revision is written first, so a truncated slot usually still shows it. */
+const getLeadingRevision = (text) => Number(text.match(/^{"revision":(\d+)/)?.[1]);
+
 const isWritable = (slot) => slot.status !== 'unreadable';
 
 /** Returns the two slots to alternate between, newest first. */
@@ -62,10 +65,10 @@ export function createJsonDocument({ fileStore, path, isValid = () => true }) {
 
   async function inspectSlots() {
     const slots = await readSlots();
-    return {
-      value: getRotation(slots)[0]?.value ?? null,
-      unreadableTexts: slots.filter((slot) => !isWritable(slot)).map((slot) => slot.text),
-    };
+    const { value = null, revision = 0 } = getRotation(slots)[0] ?? {};
+    const unreadableTexts = slots.filter((slot) => !isWritable(slot)).map((slot) => slot.text);
+    const isRolledBack = unreadableTexts.some((text) => getLeadingRevision(text) > revision);
+    return { value, unreadableTexts, isRolledBack };
   }
 
   async function writeSlot(value) {
@@ -93,7 +96,10 @@ export function createJsonDocument({ fileStore, path, isValid = () => true }) {
   return {
     /** Resolves to the newest readable value, or null. */
     read: async () => (await runTask(inspectSlots)).value,
-    /** Resolves to `{ value, unreadableTexts }`, which tells a damaged document from a missing one. */
+    /**
+     * Resolves to `{ value, unreadableTexts, isRolledBack }`. `isRolledBack` means that a version
+     * newer than `value` is unreadable.
+     */
     inspect: () => runTask(inspectSlots),
     write: (value) => runTask(() => writeSlot(value)),
     delete: () => runTask(deleteSlots),

@@ -9,6 +9,12 @@ export const SAVE_RECOVERED_TOAST = {
   title: 'Your changes are saved',
 };
 
+export const ROLLED_BACK_TOAST = {
+  type: 'info',
+  title: 'Your jam was recovered',
+  message: 'Its last save was damaged, so the very last change may be missing.',
+};
+
 export const DELETE_FAILED_TOAST = {
   type: 'error',
   title: "That jam couldn't be deleted",
