@@ -1,0 +1,82 @@
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SECTION_COUNT } from '../../constants/music';
+import { space } from '../../constants/tokens';
+import { useEditor, usePlayback } from '../../contexts/stores';
+import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import { getSectionId, isSectionFilled } from '../../music/sections';
+import { getTotalStepCount } from '../../music/songOrder';
+import { getStepSeconds } from '../../music/timing';
+import { formatDuration } from '../../utils/text';
+import BottomSheet from '../BottomSheet';
+import { useColumnCount } from '../settings/useColumnCount';
+import LoopModeControl from './sections/LoopModeControl';
+import { getMapLayout } from './sections/mapLayout';
+import SectionLengthControl from './sections/SectionLengthControl';
+import SectionMap from './sections/SectionMap';
+import SectionNotice from './sections/SectionNotice';
+import { useSectionActions } from './sections/useSectionActions';
+
+/** The map is wider than the sheet's other content, which gives 44 pt tiles on a 390 pt phone. */
+const MAP_MARGIN = 9;
+const SHEET_WIDTH = 540;
+const SPLIT_SHEET_WIDTH = 780;
+
+function getSongSummary(jam) {
+  const sectionIds = jam.sections.filter(isSectionFilled).map(getSectionId);
+  if (sectionIds.length === 0) {
+    return 'Each one holds a part of your song';
+  }
+  const duration = formatDuration(getTotalStepCount(jam, sectionIds) * getStepSeconds(jam.bpm));
+  return `${sectionIds.length} of ${SECTION_COUNT} filled · ${duration}`;
+}
+
+/** The map of all sections, the loop mode, and the length of the edited section. */
+export default function SectionNavigatorSheet({ onClose }) {
+  const summary = useEditor(({ jam }) => jam && getSongSummary(jam));
+  const selectSection = usePlayback((state) => state.selectSection);
+  const { copiedSection, lastEdit, runAction } = useSectionActions();
+  const { width, isTablet } = useDeviceLayout();
+  const insets = useSafeAreaInsets();
+  const isWide = useColumnCount() > 1;
+
+  // A phone on its side is too low for eight rows, so banks E to H stand beside A to D.
+  const isSplit = isWide && !isTablet;
+  const maxWidth = isSplit ? SPLIT_SHEET_WIDTH : SHEET_WIDTH;
+  const sheetWidth = Math.min(maxWidth, width - insets.left - insets.right);
+
+  const editSection = useCallback(
+    (sectionId) => {
+      selectSection(sectionId);
+      onClose();
+    },
+    [selectSection, onClose]
+  );
+
+  return (
+    <BottomSheet title="Sections" subtitle={summary} maxWidth={maxWidth} onClose={onClose}>
+      <SectionNotice copiedSection={copiedSection} lastEdit={lastEdit} />
+      <SectionMap
+        layout={getMapLayout(sheetWidth - 2 * MAP_MARGIN, isSplit ? 2 : 1)}
+        hasCopiedSection={copiedSection !== null}
+        onSelect={editSection}
+        onAction={runAction}
+      />
+      <View style={[styles.controls, isWide && styles.row]}>
+        <View style={isWide && styles.column}>
+          <LoopModeControl />
+        </View>
+        <View style={isWide && styles.column}>
+          <SectionLengthControl />
+        </View>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: space.md },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

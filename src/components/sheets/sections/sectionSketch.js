@@ -1,0 +1,55 @@
+import { ROW_COUNTS, TRACKS } from '../../../constants/music';
+import { memoizeByIdentity } from '../../../utils/memoize';
+
+/** A tile is too small for every cell, so notes are resampled to these lines and columns. */
+const LINE_COUNTS = { melody: 5, chords: 3, bass: 2, rhythm: 3 };
+const LAST_LINES = { melody: 4, chords: 7, bass: 9, rhythm: 12 };
+const LINE_COUNT = LAST_LINES.rhythm + 1;
+const COLUMN_COUNT = 16;
+const LINE_PITCH = COLUMN_COUNT / LINE_COUNT;
+
+export const SKETCH_VIEW_BOX = `0 0 ${COLUMN_COUNT} ${COLUMN_COUNT}`;
+export const SKETCH_STROKE_WIDTH = 0.9;
+
+/** Returns one bit mask of occupied columns per line, from the top. Hidden notes are left out. */
+function getLineMasks({ notes, lengthSteps }) {
+  const masks = new Array(LINE_COUNT).fill(0);
+  const columnsPerStep = COLUMN_COUNT / lengthSteps;
+  for (const { track, row, step, lengthSteps: noteSteps } of notes) {
+    if (step < lengthSteps) {
+      const line = LAST_LINES[track] - Math.floor((row * LINE_COUNTS[track]) / ROW_COUNTS[track]);
+      const startColumn = Math.floor(step * columnsPerStep);
+      const endColumn = Math.ceil(Math.min(step + noteSteps, lengthSteps) * columnsPerStep);
+      masks[line] |= (1 << endColumn) - (1 << startColumn);
+    }
+  }
+  return masks;
+}
+
+/** Returns path data with one stroke per run of occupied columns. */
+function getLinePath(mask, line) {
+  const y = ((line + 0.5) * LINE_PITCH).toFixed(1);
+  let path = '';
+  for (let column = 0; column < COLUMN_COUNT; column += 1) {
+    const startColumn = column;
+    while (mask & (1 << column)) {
+      column += 1;
+    }
+    if (column > startColumn) {
+      path += `M${startColumn + 0.45} ${y}H${column - 0.45}`;
+    }
+  }
+  return path;
+}
+
+/**
+ * Returns { track, path } for each track that has notes. The size of the result is bounded, so a
+ * map of 64 full sections costs at most four short paths a tile.
+ */
+export const getSectionSketch = memoizeByIdentity((section) => {
+  const linePaths = getLineMasks(section).map(getLinePath);
+  return TRACKS.map((track) => {
+    const endLine = LAST_LINES[track] + 1;
+    return { track, path: linePaths.slice(endLine - LINE_COUNTS[track], endLine).join('') };
+  }).filter(({ path }) => path !== '');
+});
