@@ -1,0 +1,53 @@
+import { TRACKS } from '../../constants/music';
+import { getAudibleTracks } from '../../music/jam';
+import { createSampleCache } from './createSampleCache';
+import { getMixSettings } from './graph/mixSettings';
+import { createLiveOutput } from './live/createLiveOutput';
+import { renderFiles } from './offline/renderFiles';
+
+/**
+ * The AudioEngine; docs/audio.md describes its methods.
+ *
+ * `audioApi` holds the Web Audio constructors, `decodeAsset(asset)` resolves to an AudioBuffer at
+ * SAMPLE_RATE, and `audioSession` is { activate(), deactivate(), subscribeToInterruptions() }.
+ */
+export function createAudioEngine({ audioApi, audioSession, decodeAsset, sampleBanks }) {
+  const sampleCache = createSampleCache({ sampleBanks, decodeAsset });
+  const { setMixSettings, ...liveOutput } = createLiveOutput({
+    audioApi,
+    audioSession,
+    sampleCache,
+  });
+  const interruptionListeners = new Set();
+
+  audioSession.subscribeToInterruptions(() => {
+    interruptionListeners.forEach((listener) => listener());
+    return liveOutput.suspend();
+  });
+
+  return {
+    ...liveOutput,
+    loadSounds: sampleCache.loadSounds,
+    isSoundLoaded: (track, soundIndex) => sampleCache.getSound(track, soundIndex) !== null,
+    applyMix: (jam, { bpm } = {}) => setMixSettings(getMixSettings(jam, { bpm })),
+
+    async loadSound(track, soundIndex) {
+      await sampleCache.loadSound(track, soundIndex);
+    },
+
+    subscribeToInterruptions(listener) {
+      interruptionListeners.add(listener);
+      return () => interruptionListeners.delete(listener);
+    },
+
+    renderMix(barCount, options) {
+      const files = [{ track: null, tracks: getAudibleTracks(options.jam) }];
+      return renderFiles({ audioApi, sampleCache }, { ...options, barCount, files });
+    },
+
+    renderStems(barCount, options) {
+      const files = TRACKS.map((track) => ({ track, tracks: [track] }));
+      return renderFiles({ audioApi, sampleCache }, { ...options, barCount, files });
+    },
+  };
+}

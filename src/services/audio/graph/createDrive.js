@@ -1,0 +1,37 @@
+import { HEADROOM_FACTOR } from '../audioFormat';
+import { createCompressor, defineCompressorCurve } from './createCompressor';
+import { defineCurve } from './curves';
+
+/** Below this amount the compressed signal is blended with the dry one. */
+const FULL_MIX_AMOUNT = 0.35;
+const MIN_DRIVE = 2;
+const MAX_DRIVE = 48;
+
+/** The RMS level of a typical lane before and after the compressor. They set the makeup gain. */
+const REFERENCE_LEVEL = 0.08;
+const COMPRESSED_REFERENCE_LEVEL = 0.048;
+
+const getCompressorCurve = defineCompressorCurve({ threshold: 0.03, ratio: 3 });
+const getSaturatorCurve = defineCurve((level) => Math.tanh(level) / HEADROOM_FACTOR);
+
+/** The compDist effect: low amounts compress, and high amounts also saturate, at a steady loudness. */
+export function createDrive(nodes) {
+  const compressor = createCompressor(nodes, getCompressorCurve());
+  const driveGain = nodes.createGain(MIN_DRIVE);
+  const output = compressor.output
+    .connect(driveGain)
+    .connect(nodes.createShaper(getSaturatorCurve()));
+
+  return {
+    inputs: compressor.inputs,
+    output,
+    update(amount) {
+      const drive = MIN_DRIVE * (MAX_DRIVE / MIN_DRIVE) ** (amount ** 1.5);
+      nodes.smoothParam(driveGain.gain, drive);
+      return {
+        wetMix: Math.min(amount / FULL_MIX_AMOUNT, 1),
+        makeupGain: REFERENCE_LEVEL / Math.tanh(drive * COMPRESSED_REFERENCE_LEVEL),
+      };
+    },
+  };
+}

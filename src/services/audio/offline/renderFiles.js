@@ -1,0 +1,109 @@
+import { alignToQuantum, getFrameCount, SAMPLE_RATE } from '../audioFormat';
+import { createDryRenderer } from './createDryRenderer';
+import { createRenderQueue } from './createRenderQueue';
+import { createVoicePlanner } from './createVoicePlanner';
+import { planExport } from './planExport';
+import { renderEffects } from './renderEffects';
+
+/** Longer than any pre-roll, which therefore comes from the previous slice alone. */
+export const SLICE_FRAME_COUNT = alignToQuantum(getFrameCount(8));
+
+/** Bounds the memory of an export, whatever its length. */
+const MAX_PENDING_SLICE_COUNT = 4;
+
+async function loadTrackSounds(sampleCache, jam, tracks) {
+  const loadEntry = async (track) => [
+    track,
+    await sampleCache.loadSound(track, jam.tracks[track].soundIndex),
+  ];
+  return Object.fromEntries(await Promise.all(tracks.map(loadEntry)));
+}
+
+/** Returns `promise`, whose rejection is then reported only where it is awaited, if ever. */
+function deferRejection(promise) {
+  Promise.allSettled([promise]);
+  return promise;
+}
+
+/** Renders the mix of `sounds` and calls `await onSlice(channels, startFrame)` in order. */
+async function renderFile(renderer, plan, sounds, onSlice) {
+  const tracks = Object.keys(sounds);
+  const planVoices = createVoicePlanner(plan.timeline, sounds, plan.firstStep);
+
+  /** Resolves, once the range is planned, to one promise of dry parts for each of `tracks`. */
+  async function startDryLanes(startFrame, endFrame) {
+    const voices = startFrame < endFrame ? await planVoices(startFrame, endFrame) : [];
+    return tracks.map((track) => {
+      const laneVoices = voices.filter((voice) => voice.track === track);
+      return deferRejection(renderer.renderDry(laneVoices, startFrame, endFrame));
+    });
+  }
+
+  async function renderSlice(previousLanes, lanes, startFrame, endFrame) {
+    const getDryLane = async (track, index) => ({
+      track,
+      parts: [...(await previousLanes[index]), ...(await lanes[index])],
+    });
+    return renderEffects(renderer, {
+      dryLanes: await Promise.all(tracks.map(getDryLane)),
+      settings: plan.settings,
+      sweepStepCount: plan.sweepStepCount,
+      firstFrame: Math.max(startFrame - plan.preRollFrameCount, plan.firstFrame),
+      startFrame,
+      endFrame,
+    });
+  }
+
+  const pendingSlices = [];
+  async function deliverSlice() {
+    const { startFrame, channels } = pendingSlices.shift();
+    const frameCount = plan.totalFrameCount - startFrame;
+    const fileChannels = (await channels).map((samples) => samples.subarray(0, frameCount));
+    renderer.renderQueue.throwIfStopped();
+    await onSlice(fileChannels, startFrame);
+  }
+
+  const lastFrame = alignToQuantum(plan.totalFrameCount);
+  let previousLanes = await startDryLanes(plan.firstFrame, 0);
+  for (let startFrame = 0; startFrame < lastFrame; startFrame += SLICE_FRAME_COUNT) {
+    const endFrame = Math.min(startFrame + SLICE_FRAME_COUNT, lastFrame);
+    const lanes = await startDryLanes(startFrame, endFrame);
+    const channels = deferRejection(renderSlice(previousLanes, lanes, startFrame, endFrame));
+    pendingSlices.push({ startFrame, channels });
+    previousLanes = lanes;
+    if (pendingSlices.length === MAX_PENDING_SLICE_COUNT) {
+      await deliverSlice();
+    }
+  }
+  while (pendingSlices.length > 0) {
+    await deliverSlice();
+  }
+}
+
+/**
+ * Renders `files`, a list of { track, tracks }, one after another and all of equal length. Each is
+ * the mix of its `tracks`. A slice takes two stages, because one native context holds too few voices
+ * for a slice and its pre-roll: each lane's voices first, and then their sums through the effects.
+ */
+export async function renderFiles({ audioApi, sampleCache }, options) {
+  const { jam, files, signal, onSlice } = options;
+  const sounds = await loadTrackSounds(
+    sampleCache,
+    jam,
+    files.flatMap((file) => file.tracks)
+  );
+  const plan = await planExport({ ...options, sounds });
+  const { totalFrameCount } = plan;
+  const renderQueue = createRenderQueue(signal);
+  const renderer = { audioApi, renderQueue, renderDry: createDryRenderer(audioApi, renderQueue) };
+  try {
+    for (const { track, tracks } of files) {
+      const fileSounds = Object.fromEntries(tracks.map((name) => [name, sounds[name]]));
+      await renderFile(renderer, plan, fileSounds, (channels, startFrame) =>
+        onSlice({ track, channels, startFrame, totalFrameCount, sampleRate: SAMPLE_RATE })
+      );
+    }
+  } finally {
+    await renderQueue.close();
+  }
+}
