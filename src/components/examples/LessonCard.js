@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '../../constants/tokens';
 import AppText from '../AppText';
 import Card from '../Card';
-import JamPicture from '../import/JamPicture';
+import PreviewPicture from '../import/PreviewPicture';
 import { getSongOutline } from '../import/songOutline';
 
 /** A lesson: its picture, its name and a sentence on what to try. */
@@ -14,7 +14,7 @@ export default function LessonCard({ example, jam, onPress }) {
       onPress={onPress}
       style={styles.card}
     >
-      <JamPicture
+      <PreviewPicture
         jam={jam}
         section={getSongOutline(jam).coverPage.section}
         height={72}

@@ -3,7 +3,7 @@ import { palette, space } from '../../constants/tokens';
 import { getKeyName } from '../../music/noteNames';
 import AppText from '../AppText';
 import Card from '../Card';
-import JamPicture from '../import/JamPicture';
+import PreviewPicture from '../import/PreviewPicture';
 import { getSongOutline } from '../import/songOutline';
 
 /** An example song: its picture, name, tempo, key and style. */
@@ -16,7 +16,7 @@ export default function SongCard({ example, jam, pictureHeight, onPress }) {
       onPress={onPress}
       style={styles.card}
     >
-      <JamPicture
+      <PreviewPicture
         jam={jam}
         section={getSongOutline(jam).coverPage.section}
         height={pictureHeight}

@@ -7,7 +7,7 @@ import { createGlow } from '../../utils/color';
 import AppText from '../AppText';
 import Card from '../Card';
 import PressableScale from '../PressableScale';
-import JamPicture from './JamPicture';
+import PreviewPicture from './PreviewPicture';
 import PreviewPlayhead from './PreviewPlayhead';
 import SectionStrip from './SectionStrip';
 import { getSongOutline } from './songOutline';
@@ -23,14 +23,14 @@ export default function PreviewPlayer({ jam, pictureHeight }) {
 
   return (
     <Card style={styles.card}>
-      <JamPicture jam={jam} section={page.section} height={pictureHeight} padding={space.md}>
+      <PreviewPicture jam={jam} section={page.section} height={pictureHeight} padding={space.md}>
         {isAuditioning && <PreviewPlayhead page={page} songStep={songStep} />}
         {!hasNotes && (
           <View style={styles.emptyNotice}>
             <AppText color={palette.textSecondary}>No notes yet</AppText>
           </View>
         )}
-      </JamPicture>
+      </PreviewPicture>
       {hasNotes && (
         <View style={styles.transport}>
           <PressableScale

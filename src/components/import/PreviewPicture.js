@@ -4,7 +4,7 @@ import { palette } from '../../constants/tokens';
 import SectionThumbnail from '../SectionThumbnail';
 
 /** A section's notes on a dark ground, as wide as the parent. `children` lie over the notes. */
-export default function JamPicture({ jam, section, height, padding = 12, style, children }) {
+export default function PreviewPicture({ jam, section, height, padding = 12, style, children }) {
   const [width, setWidth] = useState(0);
   return (
     <View style={[styles.picture, { padding }, style]}>
