@@ -64,7 +64,7 @@ export function createExternalSource(jam, selectedSectionId, { follower, audioCl
     getStart(currentTime) {
       const { stepSeconds, reference } = getTempo();
       const currentPosition = reference.position + (currentTime - reference.time) / stepSeconds;
-      const firstStep = Math.max(Math.ceil(position), Math.floor(currentPosition));
+      const firstStep = Math.max(0, Math.ceil(position), Math.floor(currentPosition));
       return { firstStep, origin: reference };
     },
   };

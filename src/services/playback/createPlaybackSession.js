@@ -69,7 +69,6 @@ export function createPlaybackSession(
 
   return {
     update,
-    isExternal: clockSource.isExternal,
     getSegments: timeline.getSegments,
     getPosition: () => (timing ? timing.getPosition(getHeardTime()) : clockSource.initialPosition),
     getStepSeconds: () => clockSource.getTempo(getJam()).stepSeconds,

@@ -9,13 +9,28 @@ const LOST_CLOCK_TOAST = {
 
 /**
  * Connects the follower to its source: `hostTransport` in a plugin host, and otherwise MIDI clock
- * while that preference is on. A HostTransport has `getState()`, which returns
- * { isPlaying, bpm, position, timestampMs }, and `subscribe(listener)` for each new state.
+ * while that preference is on. `onStatusChange` receives { source, bpm }, null without a signal.
+ *
+ * A HostTransport has `getState()`, which returns { isPlaying, bpm, position, timestampMs }, and
+ * `subscribe(listener)`, which reports each new state and returns its unsubscribe function.
  */
-export function createExternalSync({ midiPort, hostTransport, showToast, ...followerOptions }) {
-  const follower = createTransportFollower(followerOptions);
-  let clockReceiver = null;
-  let unsubscribeFromHost = null;
+export function createExternalSync(
+  { midiPort, hostTransport, preferencesStore, showToast },
+  { onStatusChange, ...followerOptions }
+) {
+  const source = hostTransport ? 'host' : 'midiClock';
+  const follower = createTransportFollower({
+    ...followerOptions,
+    onStatusChange: ({ hasSignal, bpm }) =>
+      onStatusChange({ source: hasSignal ? source : null, bpm }),
+  });
+  let disconnect = null;
+
+  function connectToHost() {
+    const handleState = (state) => follower.handleReport({ ...state, isTempoStable: true });
+    handleState(hostTransport.getState());
+    return hostTransport.subscribe(handleState);
+  }
 
   function handleClockReport(report) {
     if (report === null && follower.getLastReport().isPlaying) {
@@ -24,29 +39,38 @@ export function createExternalSync({ midiPort, hostTransport, showToast, ...foll
     follower.handleReport(report);
   }
 
-  const handleHostState = (state) => follower.handleReport({ ...state, isTempoStable: true });
+  function connectToMidiClock() {
+    let receiver = null;
+
+    function applyPreferences({ midiClockReceive }) {
+      if (midiClockReceive) {
+        receiver ??= createClockReceiver({ midiPort, onReport: handleClockReport });
+      } else {
+        receiver?.dispose();
+        receiver = null;
+        follower.handleReport(null);
+      }
+    }
+
+    applyPreferences(preferencesStore.getState());
+    const unsubscribe = preferencesStore.subscribe(applyPreferences);
+    return () => {
+      unsubscribe();
+      receiver?.dispose();
+    };
+  }
 
   return {
     follower,
-    source: hostTransport ? 'host' : 'midiClock',
 
-    /** Starts or stops following. It may be called again with the same value. */
-    update({ midiClockReceive }) {
-      if (hostTransport) {
-        unsubscribeFromHost ??= hostTransport.subscribe(handleHostState);
-        handleHostState(hostTransport.getState());
-      } else if (midiClockReceive) {
-        clockReceiver ??= createClockReceiver({ midiPort, onReport: handleClockReport });
-      } else if (clockReceiver) {
-        clockReceiver.dispose();
-        clockReceiver = null;
-        follower.handleReport(null);
-      }
+    start() {
+      disconnect ??= hostTransport ? connectToHost() : connectToMidiClock();
     },
 
-    dispose() {
-      unsubscribeFromHost?.();
-      clockReceiver?.dispose();
+    stop() {
+      disconnect?.();
+      disconnect = null;
+      follower.handleReport(null);
     },
   };
 }

@@ -4,6 +4,8 @@ const PITCH_COUNT = 128;
 
 /** A message this little ahead of one already sent for its key is delayed to follow it. */
 const MAX_REORDER_DELAY_MS = 5;
+/** Keeps a note-off after its own note-on. */
+const MIN_NOTE_DURATION_MS = 1;
 
 /** `sentMs` is the timestamp that the port was given, or null while the message is unsent. */
 const createMessage = (timeMs, fields) => ({ timeMs, sentMs: null, ...fields });
@@ -24,11 +26,13 @@ const compareMessages = (first, second) =>
 export function createMidiQueue({ midiPort, clock }) {
   let notes = [];
   let systemMessages = [];
+  let hasChanges = false;
   let needsResend = false;
 
   function moveMessage(message, timeMs) {
     needsResend ||= isSent(message) && message.sentMs > clock.getMonotonicMs();
     message.timeMs = timeMs;
+    hasChanges = true;
   }
 
   function recallPendingMessages() {
@@ -101,6 +105,10 @@ export function createMidiQueue({ midiPort, clock }) {
   }
 
   function flush() {
+    if (!hasChanges) {
+      return;
+    }
+    hasChanges = false;
     if (needsResend || isOutOfOrder(getUnsentMessages())) {
       recallPendingMessages();
     }
@@ -126,17 +134,19 @@ export function createMidiQueue({ midiPort, clock }) {
 
     /** Adds one note per pitch, and returns { setEndMs, cancel } for them all. */
     addNote({ channel, pitches, velocity, startMs, endMs }) {
+      const getEndMs = (timeMs) => Math.max(timeMs, startMs + MIN_NOTE_DURATION_MS);
       const addedNotes = pitches.map((pitch) => {
         const key = channel * PITCH_COUNT + pitch;
         return {
           key,
           on: createMessage(startMs, { key, channel, pitch, status: NOTE_ON, velocity }),
-          off: createMessage(endMs, { key, channel, pitch, status: NOTE_OFF }),
+          off: createMessage(getEndMs(endMs), { key, channel, pitch, status: NOTE_OFF }),
         };
       });
       notes.push(...addedNotes);
+      hasChanges = true;
       return {
-        setEndMs: (timeMs) => addedNotes.forEach(({ off }) => moveMessage(off, timeMs)),
+        setEndMs: (timeMs) => addedNotes.forEach(({ off }) => moveMessage(off, getEndMs(timeMs))),
         cancel: () => addedNotes.forEach(cancelNote),
       };
     },
@@ -145,6 +155,7 @@ export function createMidiQueue({ midiPort, clock }) {
     addSystemMessage(bytes, timeMs) {
       const message = createMessage(timeMs, { bytes });
       systemMessages.push(message);
+      hasChanges = true;
       return {
         setTimeMs: (newTimeMs) => moveMessage(message, newTimeMs),
         cancel() {

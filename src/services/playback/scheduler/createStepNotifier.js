@@ -18,7 +18,7 @@ export function createStepNotifier({ getSecondsUntil, onStep }) {
     const dueSteps = steps.filter(isDue);
     const upcomingStep = steps[dueSteps.length];
     if (upcomingStep !== undefined) {
-      timer = setTimeout(update, getSecondsUntil(upcomingStep) * 1000);
+      timer = setTimeout(update, Math.round(getSecondsUntil(upcomingStep) * 1000));
     }
     if (dueSteps.length > 0) {
       // After a stall only the latest step is reported: pulses and haptics never come in a burst.
