@@ -1,11 +1,11 @@
 import { Linking } from 'react-native';
-import bridge from '../../../modules/midi';
+import { getMidiBridge } from '../../../modules/midi';
 import { createClock } from '../createClock';
 import { createMidiPort } from './createMidiPort';
 
 export function createDeviceMidiPort() {
   return createMidiPort({
-    bridge,
+    bridge: getMidiBridge(),
     clock: createClock(),
     openSystemSettings: () => Linking.openSettings(),
   });

@@ -5,7 +5,7 @@ import { linnStrumentProfile } from './linnStrumentProfile';
  * A profile translates between one model's bytes and the shared mapping:
  *
  * - `columnCount`, `getPadAddress(column, row)` and `buttons` (an address by command) describe the
- *   surface. Column 0 is on the left and row 0 at the bottom.
+ *   surface. Column 0 is on the left and row 0 at the bottom. `buttonGuide` is on-screen text.
  * - `enterMessages`, `configurationMessages` and `leaveMessages` take over and restore the device.
  * - `createDecoder()` returns a function from a message to a padPress, padRelease, buttonPress or
  *   modeChange event, or null.

@@ -21,6 +21,9 @@ const LANE_BUTTONS = { melody: 89, chords: 79, bass: 69, rhythm: 59 };
 const ARROW_BUTTONS = { upperRows: 91, lowerRows: 92, previousPage: 93, nextPage: 94 };
 const PRO_ARROW_BUTTONS = { upperRows: 80, lowerRows: 70, previousPage: 91, nextPage: 92 };
 
+const BUTTON_GUIDE =
+  'The top four buttons on the right choose the lane. Left and right turn the page; up and down reach all the melody rows. The teal button plays and stops.';
+
 /** In programmer mode a pad's note and LED index is 10 × row + column, counted from 1. */
 const getPadAddress = (column, row) => 10 * (row + 1) + column + 1;
 
@@ -55,6 +58,7 @@ function createLaunchpadProfile({ name, deviceId, namePattern, portIndex, button
     name,
     columnCount: PAD_COUNT_PER_SIDE,
     buttons,
+    buttonGuide: BUTTON_GUIDE,
     matchesPort: (port) => namePattern.test(port.name) && port.portIndex === portIndex,
     enterMessages: [createSysex(PROGRAMMER_MODE_COMMAND, 1)],
     configurationMessages: [],
