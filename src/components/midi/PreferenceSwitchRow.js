@@ -1,0 +1,15 @@
+import { usePreferences } from '../../contexts/stores';
+import SwitchRow from '../SwitchRow';
+
+/** A SwitchRow that shows and sets the boolean preference `name`. */
+export default function PreferenceSwitchRow({ name, ...rowProps }) {
+  const value = usePreferences((state) => state[name]);
+  const setPreferences = usePreferences((state) => state.setPreferences);
+  return (
+    <SwitchRow
+      value={value}
+      onValueChange={(newValue) => setPreferences({ [name]: newValue })}
+      {...rowProps}
+    />
+  );
+}
