@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import App from './App';
+import { createDeviceServices } from './src/services/createDeviceServices';
+
+SplashScreen.preventAutoHideAsync();
+
+const services = createDeviceServices();
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,43 @@
+import { useRef } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { recordPressedControl } from '../hooks/useModalFocus';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const SPRING_CONFIG = { duration: 200, dampingRatio: 0.6 };
+
+/** The base of every control: it springs when pressed and has a role, a label and a state. */
+export default function PressableScale({
+  label,
+  role = 'button',
+  disabled = false,
+  pressedScale = 0.94,
+  style,
+  ...pressableProps
+}) {
+  const controlRef = useRef(null);
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handlePressIn() {
+    recordPressedControl(controlRef);
+    scale.set(withSpring(pressedScale, SPRING_CONFIG));
+  }
+
+  return (
+    <AnimatedPressable
+      {...pressableProps}
+      ref={controlRef}
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPressIn={handlePressIn}
+      onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
+      style={[style, disabled && styles.disabled, scaleStyle]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.45 },
+});
