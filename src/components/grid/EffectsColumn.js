@@ -1,0 +1,116 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { TOUCH_SLOP } from '../../constants/gestures';
+import { EFFECT_ICONS } from '../../constants/icons';
+import { EFFECT_LABELS, TRACK_LABELS } from '../../constants/labels';
+import { EFFECT_TYPES } from '../../constants/music';
+import { palette, radii, trackColors } from '../../constants/tokens';
+import { useEditor } from '../../contexts/stores';
+import { useGestureEdit } from '../../hooks/useGestureEdit';
+import { setColorAlpha } from '../../utils/color';
+import { formatPercent } from '../../utils/text';
+import { useGrid } from './GridContext';
+import HelpLabel from './HelpLabel';
+import LevelMeter from './LevelMeter';
+import { createEffectControls } from './model/createEffectControls';
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'increment', label: 'More' },
+  { name: 'decrement', label: 'Less' },
+  { name: 'activate', label: 'Next effect' },
+];
+
+/** A tap selects which of a lane's three effects the column shows; a slide changes its amount. */
+function EffectsColumn({ lane, column }) {
+  const { track } = lane;
+  const grid = useGrid();
+  const gestureEdit = useGestureEdit();
+  const effects = useEditor(({ jam }) => jam.tracks[track].effects);
+  const [effectType, setEffectType] = useState(
+    () => EFFECT_TYPES.find((type) => effects[type] > 0) ?? EFFECT_TYPES[0]
+  );
+  const controls = useMemo(
+    () => createEffectControls({ grid, gestureEdit, lane, column, effectType, setEffectType }),
+    [grid, gestureEdit, lane, column, effectType]
+  );
+  const gesture = useMemo(
+    () =>
+      Gesture.Race(
+        Gesture.Pan()
+          .withTestId(`${track}-effect-slide`)
+          .runOnJS(true)
+          .activeOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
+          .onStart(controls.startSlide)
+          .onUpdate(controls.moveSlide)
+          .onFinalize(gestureEdit.endGesture),
+        Gesture.Tap()
+          .withTestId(`${track}-effect-tap`)
+          .runOnJS(true)
+          .onStart(controls.selectNextEffect)
+      ),
+    [track, controls, gestureEdit]
+  );
+
+  const color = trackColors[track];
+  const amount = effects[effectType];
+  const Icon = EFFECT_ICONS[effectType];
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={`${TRACK_LABELS[track]} effects`}
+        aria-valuetext={`${EFFECT_LABELS[effectType].full}, ${formatPercent(amount)}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => controls.performAction(nativeEvent.actionName)}
+        style={[styles.column, column, { top: lane.top, height: lane.height }]}
+      >
+        {amount > 0 && (
+          <LinearGradient
+            colors={[setColorAlpha(color, 0.6), setColorAlpha(color, 0.12)]}
+            style={[styles.fill, { height: formatPercent(amount), borderTopColor: color }]}
+          />
+        )}
+        <LevelMeter track={track} color={setColorAlpha(color, 0.16)} style={styles.meter} />
+        <Icon size={16} color={amount > 0.8 ? palette.text : color} />
+        <View style={styles.pips}>
+          {EFFECT_TYPES.map((type) => (
+            <View
+              key={type}
+              style={[
+                styles.pip,
+                effects[type] > 0 && { backgroundColor: color },
+                type === effectType && styles.selectedPip,
+              ]}
+            />
+          ))}
+        </View>
+        <HelpLabel color={palette.text} style={[styles.helpLabel, { width: column.width }]}>
+          {EFFECT_LABELS[effectType].short}
+        </HelpLabel>
+      </View>
+    </GestureDetector>
+  );
+}
+
+export default memo(EffectsColumn);
+
+const styles = StyleSheet.create({
+  column: {
+    position: 'absolute',
+    alignItems: 'center',
+    gap: 5,
+    paddingTop: 9,
+    borderRadius: radii.control,
+    backgroundColor: palette.card,
+    overflow: 'hidden',
+  },
+  fill: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopWidth: 2 },
+  meter: { inset: 0, borderRadius: 0 },
+  pips: { flexDirection: 'row', gap: 2 },
+  pip: { width: 3, height: 3, borderRadius: 1.5, backgroundColor: palette.controlStrong },
+  selectedPip: { width: 8 },
+  helpLabel: { top: 37 },
+});

@@ -1,0 +1,83 @@
+import { Fragment, memo, useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import Callout from './Callout';
+import EffectsColumn from './EffectsColumn';
+import FirstRunHint from './FirstRunHint';
+import FollowChip from './FollowChip';
+import { useBoard, useGrid } from './GridContext';
+import LaneControls from './LaneControls';
+import LanePreview from './LanePreview';
+import { createBoardLayout } from './model/boardLayout';
+import PaintSurface from './PaintSurface';
+import Playhead from './Playhead';
+import RowLegend from './RowLegend';
+import Ruler from './Ruler';
+import TouchedNote from './TouchedNote';
+
+const BoardContent = memo(function BoardContent({ layout, onOpenSheet }) {
+  const { viewportStore } = useGrid();
+
+  // A rotation can leave the board too narrow for the current zoom.
+  useEffect(() => {
+    const { zoomStepCount, setZoom } = viewportStore.getState();
+    if (!layout.zoomStepCounts.includes(zoomStepCount)) {
+      setZoom(layout.zoomStepCounts.at(-1));
+    }
+  }, [layout, viewportStore]);
+
+  return (
+    <>
+      <Ruler layout={layout} />
+      {layout.lanes.map((lane) => (
+        <Fragment key={lane.track}>
+          <LaneControls lane={lane} layout={layout} onOpenSheet={onOpenSheet} />
+          {layout.isTablet && <RowLegend lane={lane} column={layout.columns.legend} />}
+          <EffectsColumn lane={lane} column={layout.columns.effects} />
+        </Fragment>
+      ))}
+      <PaintSurface layout={layout} />
+      {layout.previews.map((preview) => (
+        <LanePreview key={preview.track} preview={preview} layout={layout} />
+      ))}
+      <TouchedNote />
+      <Playhead layout={layout} />
+      <FollowChip layout={layout} />
+    </>
+  );
+});
+
+/** The ruler and the four lanes, laid out in the space that the bars leave. */
+export default function GridBoard({ isCovered, onOpenSheet }) {
+  const [size, setSize] = useState(null);
+  const { isTablet } = useDeviceLayout();
+  const enlargedTrack = useBoard((state) => state.enlargedTrack);
+  const layout = useMemo(
+    () => size && createBoardLayout({ ...size, isTablet, enlargedTrack }),
+    [size, isTablet, enlargedTrack]
+  );
+
+  function handleLayout({ nativeEvent }) {
+    const { width, height } = nativeEvent.layout;
+    // A screen that is hidden behind another can report an empty frame.
+    if (height > 0 && (width !== size?.width || height !== size?.height)) {
+      setSize({ width, height });
+    }
+  }
+
+  return (
+    <View testID="grid-board" onLayout={handleLayout} style={styles.board}>
+      {layout && (
+        <>
+          <BoardContent layout={layout} onOpenSheet={onOpenSheet} />
+          <FirstRunHint layout={layout} isCovered={isCovered} />
+          <Callout layout={layout} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { flex: 1 },
+});

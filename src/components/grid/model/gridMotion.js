@@ -1,0 +1,135 @@
+import {
+  Easing,
+  makeMutable,
+  ReduceMotion,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../constants/gestures';
+import { STEPS_PER_BEAT, TRACKS } from '../../../constants/music';
+import { getAudibleTracks, mapTracks } from '../../../music/jam';
+import { getNoteColor } from '../../../music/noteColors';
+import { ACCENT_VELOCITY, getNoteVelocity } from '../../../music/noteEvents';
+import { getEndStep, getTrackNotes } from '../../../music/notes';
+import { getSection } from '../../../music/sections';
+
+/** The playhead is aimed this far ahead, so it keeps moving through a stall of JavaScript. */
+const PLAYHEAD_HORIZON_MS = 600;
+const METER_ATTACK_MS = 70;
+const METER_RELEASE_MS = 450;
+const SUSTAIN_LEVEL_RATIO = 0.6;
+
+/** The playhead and meters carry information, so they also move under Reduce Motion. */
+function createTiming(toValue, duration, easing = Easing.linear) {
+  return withTiming(toValue, { duration, easing, reduceMotion: ReduceMotion.Never });
+}
+
+/** Creates the shared values that move the Grid on the UI thread, with no React render. */
+export function createGridMotion() {
+  return {
+    /** The timeline step that is heard now. */
+    playPosition: makeMutable(0),
+    /** { sectionId, startStep, beat } of the playing segment, or null while stopped. */
+    playingSegment: makeMutable(null),
+    /** The `playPosition` at which a finger stopped the view, or null. */
+    frozenPosition: makeMutable(null),
+    /** The section step at the left edge of a view that is not scrolling. */
+    panStep: makeMutable(0),
+    /** Per track, an object from row to the { step, lengthSteps, color } that sounds there. */
+    soundingNotes: mapTracks(() => makeMutable({})),
+    /** Per track, the meter level from 0 to 1. */
+    levels: mapTracks(() => makeMutable(0)),
+    /** The { left, top, width, height, color } of the note under the finger, on the board. */
+    touchedNote: makeMutable({ left: 0, top: 0, width: 0, height: 0, color: 'transparent' }),
+    touchedNoteOpacity: makeMutable(0),
+  };
+}
+
+export function raiseMeter(motion, track, velocity) {
+  motion.levels[track].set(
+    withSequence(
+      ReduceMotion.Never,
+      createTiming(velocity / ACCENT_VELOCITY, METER_ATTACK_MS),
+      createTiming(0, METER_RELEASE_MS, Easing.in(Easing.quad))
+    )
+  );
+}
+
+export function showTouchedNote(motion, touchedNote) {
+  motion.touchedNote.set(touchedNote);
+  motion.touchedNoteOpacity.set(1);
+}
+
+/** Fades over the double-tap timeout, so that an erased note that returns does not flicker. */
+export function fadeTouchedNote(motion) {
+  motion.touchedNoteOpacity.set(createTiming(0, DOUBLE_TAP_TIMEOUT_MS));
+}
+
+function showSoundingNotes(motion, jam, track, notes, sectionStep) {
+  const notesByRow = {};
+  let velocity = 0;
+  for (const note of notes) {
+    if (note.step <= sectionStep && sectionStep < getEndStep(note)) {
+      const { step, lengthSteps } = note;
+      notesByRow[note.row] = { step, lengthSteps, color: getNoteColor(jam, note) };
+      const ratio = step === sectionStep ? 1 : SUSTAIN_LEVEL_RATIO;
+      velocity = Math.max(velocity, getNoteVelocity(note) * ratio);
+    }
+  }
+  motion.soundingNotes[track].set(notesByRow);
+  if (velocity > 0) {
+    raiseMeter(motion, track, velocity);
+  }
+}
+
+/** Drives `motion` from the steps that are heard. Returns a function that stops it. */
+export function animatePlayback({ motion, editorStore, playbackStore }) {
+  let previousStep = null;
+
+  function aimPlayhead(step) {
+    const { getPosition, getStepSeconds } = playbackStore.getState();
+    const position = getPosition();
+    if (previousStep !== step - 1) {
+      motion.playPosition.set(Math.max(0, position));
+    }
+    previousStep = step;
+    const horizonSteps = PLAYHEAD_HORIZON_MS / 1000 / getStepSeconds();
+    motion.playPosition.set(createTiming(position + horizonSteps, PLAYHEAD_HORIZON_MS));
+  }
+
+  function handleStep({ step, sectionId, sectionStep }) {
+    const { jam } = editorStore.getState();
+    if (!playbackStore.getState().isPlaying) {
+      return;
+    }
+    aimPlayhead(step);
+    const beat = Math.floor(sectionStep / STEPS_PER_BEAT);
+    motion.playingSegment.set({ sectionId, startStep: step - sectionStep, beat });
+    const section = getSection(jam, sectionId);
+    const audibleTracks = getAudibleTracks(jam);
+    for (const track of TRACKS) {
+      const notes = audibleTracks.includes(track) ? getTrackNotes(section, track) : [];
+      showSoundingNotes(motion, jam, track, notes, sectionStep);
+    }
+  }
+
+  function resetMotion() {
+    previousStep = null;
+    motion.playPosition.set(Math.max(0, playbackStore.getState().getPosition()));
+    motion.playingSegment.set(null);
+  }
+
+  resetMotion();
+  const unsubscribers = [
+    playbackStore.getState().subscribeToSteps(handleStep),
+    playbackStore.subscribe(({ isPlaying }, previous) => {
+      if (isPlaying !== previous.isPlaying) {
+        resetMotion();
+      }
+    }),
+  ];
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    resetMotion();
+  };
+}
