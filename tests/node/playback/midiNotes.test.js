@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { GRID_LENGTHS, LOOP_MODES, TRACKS } from '../../../src/constants/music';
 import { addNote, createNote } from '../../../src/music/notes';
 import { setSectionLength, updateSection } from '../../../src/music/sections';

@@ -10,10 +10,15 @@ const MIN_STABLE_PULSE_COUNT = 12;
 /** The tempo is stable once its standard error is below this. */
 const MAX_STABLE_ERROR_BPM = 0.1;
 
-/** Jitter averages to zero and a tempo change does not. A larger mean error shortens the window. */
-const TEMPO_CHANGE_ERROR_MS = 4;
+/**
+ * Jitter averages to zero and a tempo change does not, so a large mean error shortens the window.
+ * The threshold rises with the jitter, which is several times larger over Bluetooth than over USB.
+ */
+const MIN_TEMPO_CHANGE_ERROR_MS = 4;
+const TEMPO_CHANGE_JITTER_RATIO = 2;
 const TEMPO_CHANGE_WINDOW_PULSE_COUNT = 6;
 const MEAN_ERROR_WEIGHT = 0.2;
+const JITTER_WEIGHT = 0.02;
 
 /**
  * Estimates the tempo and phase of MIDI clock pulses from their jittery timestamps. It is an
@@ -25,13 +30,18 @@ export function createPulseFilter() {
   let pulseMs = 0;
   let periodMs = 0;
   let meanErrorMs = 0;
+  let previousErrorMs = 0;
+  let jitterMs = 0;
   let errorVariance = 0;
 
   const getBpm = () => MS_PER_MINUTE / PULSES_PER_BEAT / periodMs;
 
   function trackError(errorMs) {
     meanErrorMs += MEAN_ERROR_WEIGHT * (errorMs - meanErrorMs);
-    if (Math.abs(meanErrorMs) > TEMPO_CHANGE_ERROR_MS) {
+    jitterMs += JITTER_WEIGHT * (Math.abs(errorMs - previousErrorMs) - jitterMs);
+    previousErrorMs = errorMs;
+    const thresholdMs = Math.max(MIN_TEMPO_CHANGE_ERROR_MS, TEMPO_CHANGE_JITTER_RATIO * jitterMs);
+    if (Math.abs(meanErrorMs) > thresholdMs) {
       windowSize = Math.min(windowSize, TEMPO_CHANGE_WINDOW_PULSE_COUNT);
     }
     errorVariance += (errorMs ** 2 - errorVariance) / (windowSize - 2);

@@ -7,11 +7,6 @@ export const LOOK_AHEAD_SECONDS = 0.25;
 const COMMIT_SECONDS = 0.005;
 /** After a stall, a step later than this is dropped. */
 const MAX_LATENESS_SECONDS = 0.02;
-/**
- * A pass starts no further step once it has started this many pitches. A step holds at most 32
- * voices, and the native engine drops commands in a burst of more than about 80.
- */
-const PITCH_BUDGET_PER_PASS = 48;
 
 /** The fields of a jam that decide which pitches start on which step. */
 const SCORE_FIELDS = ['sections', 'gridLength', 'loopMode', 'keyRoot', 'scale', 'intervalMode'];
@@ -70,18 +65,14 @@ export function createScheduler({
   }
 
   function scheduleDueSteps(currentTime) {
-    let pitchCount = 0;
-    while (
-      pitchCount < PITCH_BUDGET_PER_PASS &&
-      timing.getStepTime(unscheduledStep) < currentTime + LOOK_AHEAD_SECONDS
-    ) {
+    while (timing.getStepTime(unscheduledStep) < currentTime + LOOK_AHEAD_SECONDS) {
       const isMissed =
         unscheduledStep < nextStep &&
         timing.getStepTime(unscheduledStep) < currentTime - MAX_LATENESS_SECONDS;
       // An external start gives no notice, so its first step is always late, and still plays.
       if (!isMissed || unscheduledStep === firstStep) {
         const notes = getNotes(unscheduledStep);
-        pitchCount += Math.max(...trackers.map((tracker) => tracker.addNotes(notes)));
+        trackers.forEach((tracker) => tracker.addNotes(notes));
         onStepScheduled(
           unscheduledStep,
           notes.map((note) => note.event)

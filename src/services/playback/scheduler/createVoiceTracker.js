@@ -75,16 +75,13 @@ export function createVoiceTracker(output) {
       return TRACKS.some((track) => routes[track] !== previousRoutes[track]);
     },
 
-    /** Plays the `notes` that are not tracked yet, and returns how many pitches that started. */
+    /** Plays the `notes` that are not tracked yet. */
     addNotes(notes) {
-      let pitchCount = 0;
       for (const note of notes) {
         if (!voices.has(note.id)) {
           startVoice(note, note.startTime);
-          pitchCount += routes[note.event.track] === null ? 0 : note.event.pitches.length;
         }
       }
-      return pitchCount;
     },
 
     /**
