@@ -9,10 +9,11 @@ const CHECKSUM_MODULUS = 99991;
 
 /**
  * Detects a changed value in a file, and the changes of neighboring digits in a link that zlib's
- * Adler-32 misses. It covers parsed values, so indentation and line endings do not affect it.
+ * Adler-32 misses. It covers the parsed values after the name, so a file survives reformatting and
+ * Unicode normalization.
  */
 function computeChecksum(packedJam) {
-  const text = JSON.stringify(packedJam.jam);
+  const text = JSON.stringify(packedJam.jam.slice(1));
   let checksum = 0;
   for (let index = 0; index < text.length; index += 1) {
     checksum = (checksum * CHECKSUM_MULTIPLIER + text.charCodeAt(index)) % CHECKSUM_MODULUS;

@@ -21,21 +21,27 @@ function sortByStep(notes, rowCount) {
  * per note. `chordOffsets` is empty outside the chords track.
  */
 export function encodeLane(track, notes) {
-  let rests = '';
-  let rows = '';
-  let lengths = '';
-  let chordOffsets = '';
+  const rests = [];
+  const rows = [];
+  const lengths = [];
+  const chordOffsets = [];
   let previousEndStep = 0;
   for (const note of sortByStep(notes, ROW_COUNTS[track])) {
-    rests += DIGITS[(note.step - previousEndStep + MAX_STEP_COUNT) % MAX_STEP_COUNT];
-    rows += DIGITS[note.accent ? note.row + ACCENT_OFFSET : note.row];
-    lengths += DIGITS[note.lengthSteps - 1];
+    rests.push(DIGITS[(note.step - previousEndStep + MAX_STEP_COUNT) % MAX_STEP_COUNT]);
+    rows.push(DIGITS[note.accent ? note.row + ACCENT_OFFSET : note.row]);
+    lengths.push(DIGITS[note.lengthSteps - 1]);
     if (track === 'chords') {
-      chordOffsets += DIGITS[(note.chordVariant - note.row + DEGREE_COUNT) % DEGREE_COUNT];
+      chordOffsets.push(DIGITS[(note.chordVariant - note.row + DEGREE_COUNT) % DEGREE_COUNT]);
     }
     previousEndStep = (note.step + note.lengthSteps) % MAX_STEP_COUNT;
   }
-  return { rests, rows, lengths, chordOffsets };
+  // `+=` would cache ropes, which every later save would have to walk again.
+  return {
+    rests: rests.join(''),
+    rows: rows.join(''),
+    lengths: lengths.join(''),
+    chordOffsets: chordOffsets.join(''),
+  };
 }
 
 function readDigit(column, index, valueCount) {

@@ -1,5 +1,5 @@
 import { fromUint8Array, toUint8Array } from 'js-base64';
-import { deflate, Inflate, Z_FILTERED } from 'pako';
+import { deflate, Inflate, Z_RLE } from 'pako';
 import { JamDataError } from './JamDataError';
 import { assertInputSize, getJamContent, parseJam, serializeJam } from './jamFormat';
 
@@ -8,17 +8,20 @@ export const MAX_LINK_PAYLOAD_LENGTH = 64 * 1024;
 const LINK_PREFIX = 'tonetile://jam?d=';
 const BASE64_GROUP_LENGTH = 4;
 
-// Z_FILTERED skips short matches, which cost more than the digits that they replace. A low
-// memLevel ends blocks early, so that each note column gets its own Huffman codes.
-const DEFLATE_OPTIONS = { strategy: Z_FILTERED, memLevel: 4 };
+// Matching suits music that repeats, and run lengths alone suit music that does not. A low
+// memLevel ends deflate blocks early, so that each note column gets its own Huffman codes.
+const DEFLATE_OPTION_SETS = [{ memLevel: 4 }, { memLevel: 6, strategy: Z_RLE }];
 
 /** What mail and chat apps insert into a long link: breaks, quote marks and Markdown escapes. */
 const INSERTED_CHARACTERS = /[\s>\\\u00ad\u200b-\u200f\u2060]+/g;
 
 /** Returns the link of `jam`. A payload over MAX_LINK_PAYLOAD_LENGTH cannot be decoded. */
 export function encodeShareLink(jam) {
-  const bytes = deflate(serializeJam(getJamContent(jam)), DEFLATE_OPTIONS);
-  return LINK_PREFIX + fromUint8Array(bytes, true);
+  const text = serializeJam(getJamContent(jam));
+  const [shortestBytes] = DEFLATE_OPTION_SETS.map((options) => deflate(text, options)).sort(
+    (first, second) => first.length - second.length
+  );
+  return LINK_PREFIX + fromUint8Array(shortestBytes, true);
 }
 
 function decodePercentEscapes(text) {
