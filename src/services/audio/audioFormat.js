@@ -11,7 +11,7 @@ export const RENDER_QUANTUM_FRAME_COUNT = 128;
 export const HEADROOM_FACTOR = 16;
 
 /** The native engine truncates a time to a frame, so a rounding error could select the previous one. */
-const FRAME_BIAS = 0.001;
+const FRAME_BIAS = 0.01;
 
 export function getFrameCount(seconds) {
   return Math.round(seconds * SAMPLE_RATE);

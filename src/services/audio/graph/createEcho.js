@@ -45,14 +45,15 @@ export function createEcho(nodes, input, { bpm: initialBpm, gain }) {
         return;
       }
       currentBpm = bpm;
-      const closedTime = nodes.getChangeTime() + SMOOTHING_SECONDS;
-      nodes.smoothParam(gate.gain, 0);
+      const changeTime = nodes.getChangeTime();
+      const closedTime = changeTime + SMOOTHING_SECONDS;
+      nodes.smoothParam(gate.gain, 0, changeTime);
       delays.forEach(({ delayTime }, index) => {
-        delayTime.cancelScheduledValues(nodes.getChangeTime());
         const seconds = getTapSeconds(index, Math.max(bpm, MIN_BPM));
-        nodes.smoothParam(delayTime, getDelayTime(seconds), closedTime);
+        delayTime.cancelScheduledValues(changeTime);
+        delayTime.setValueAtTime(getDelayTime(seconds), closedTime);
       });
-      nodes.smoothParam(gate.gain, 1, closedTime + SMOOTHING_SECONDS);
+      nodes.smoothParam(gate.gain, 1, closedTime);
     },
   };
 }

@@ -30,6 +30,8 @@ export function getCyclePhase({ originTime, periodSeconds }, time) {
 export function createSweep(nodes, track) {
   const { max, min } = CUTOFF_RANGES_HZ[track];
   const filter = nodes.createFilter('lowpass', max, RESONANCE_DB);
+  // The native engine always updates a filter once per quantum. A standard engine has to be told to.
+  filter.detune.automationRate = 'k-rate';
   const depth = nodes.createGain(0);
   depth.connect(filter.detune);
   const wavetableBuffer = nodes.createBuffer(WAVETABLE);

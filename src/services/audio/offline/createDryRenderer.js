@@ -1,35 +1,39 @@
 import { alignToQuantum, RENDER_QUANTUM_FRAME_COUNT, SAMPLE_RATE } from '../audioFormat';
 import { createNodeFactory } from '../graph/createNodeFactory';
-import { scheduleVoice } from '../voices/scheduleVoice';
-import { getStopFrame } from '../voices/voice';
+import { scheduleEnvelope, scheduleStop, startSegment } from '../voices/scheduleVoice';
+import { getSegmentPosition } from '../voices/segments';
+import { getSoundingSegments, getStopFrame } from '../voices/voice';
 
 /**
- * The limits of one context. The native engine hangs at 1,024 graph events, of which a tone takes
+ * The limits of one context. The native engine hangs at 1,024 graph events, of which a source takes
  * at most four, spends time on sources that have not started, and copies the sample for each source.
  */
-const MAX_TONE_COUNT = 96;
+const MAX_SOURCE_COUNT = 96;
 const MAX_COPIED_FRAME_COUNT = 3000000;
 
-/** A voice takes up to three of the 64 events that a native AudioParam can hold. */
-const MAX_VOICE_COUNT_PER_ENVELOPE = 20;
+/** A voice takes up to five of the 64 events that a native AudioParam can hold. */
+const MAX_VOICE_COUNT_PER_ENVELOPE = 12;
 
 const MIN_TRIMMED_FRAME_COUNT = 4096;
 
-/** Returns a power of two above the last frame of its sample that `tone` reads before `endFrame`. */
-function getUsedFrameCount(voice, tone, endFrame) {
-  const playedFrameCount = Math.min(getStopFrame(voice), endFrame) - voice.startFrame;
-  const readFrameCount = (playedFrameCount + RENDER_QUANTUM_FRAME_COUNT) * tone.playbackRate;
-  return 2 ** Math.ceil(Math.log2(Math.max(readFrameCount, MIN_TRIMMED_FRAME_COUNT)));
+/** Returns how many frames of its buffer `segment` needs before `endFrame`, as one of a few sizes. */
+function getUsedFrameCount(voice, segment, endFrame) {
+  if (segment.loop) {
+    return segment.buffer.length;
+  }
+  const lastFrame = Math.min(getStopFrame(voice), endFrame) + RENDER_QUANTUM_FRAME_COUNT;
+  const readFrameCount = Math.max(getSegmentPosition(segment, lastFrame), MIN_TRIMMED_FRAME_COUNT);
+  return Math.min(2 ** Math.ceil(Math.log2(readFrameCount)), segment.buffer.length);
 }
 
-function isWithinLimits(voices, endFrame) {
+function isWithinLimits(voices, startFrame, endFrame) {
   const frameCounts = voices.flatMap((voice) =>
-    voice.tones.map((tone) =>
-      Math.min(getUsedFrameCount(voice, tone, endFrame), tone.sample.buffer.length)
+    getSoundingSegments(voice, startFrame, endFrame).map((segment) =>
+      getUsedFrameCount(voice, segment, endFrame)
     )
   );
   const copiedFrameCount = frameCounts.reduce((sum, frameCount) => sum + frameCount, 0);
-  return frameCounts.length <= MAX_TONE_COUNT && copiedFrameCount <= MAX_COPIED_FRAME_COUNT;
+  return frameCounts.length <= MAX_SOURCE_COUNT && copiedFrameCount <= MAX_COPIED_FRAME_COUNT;
 }
 
 /** Halves a range until the voices of each part fit one context. */
@@ -38,7 +42,7 @@ function splitIntoBatches(allVoices, startFrame, endFrame) {
     (voice) => voice.startFrame < endFrame && getStopFrame(voice) > startFrame
   );
   const middleFrame = startFrame + alignToQuantum((endFrame - startFrame) / 2);
-  if (middleFrame >= endFrame || isWithinLimits(voices, endFrame)) {
+  if (middleFrame >= endFrame || isWithinLimits(voices, startFrame, endFrame)) {
     return [{ voices, startFrame, endFrame }];
   }
   return [
@@ -67,31 +71,31 @@ function groupByEnvelope(voices) {
 
 /**
  * Returns `renderDry(voices, startFrame, endFrame)`, which resolves to the mono sum of one lane's
- * voices as a list of parts, { startFrame, samples }. A silent range has no part.
+ * voices as a list of parts, { startFrame, buffer }. A silent range has no part.
  */
 export function createDryRenderer(audioApi, renderQueue) {
-  const trimmedSamples = new Map();
+  const trimmedBuffers = new Map();
 
-  /** Returns the first `frameCount` frames of `sample`, which are cheaper to copy than all of it. */
-  function getTrimmedSample(nodes, sample, frameCount) {
-    if (frameCount >= (sample.loop?.endFrame ?? sample.buffer.length)) {
-      return sample;
+  /** Returns the first `frameCount` frames of `buffer`, which are cheaper to copy than all of it. */
+  function getTrimmedBuffer(nodes, buffer, frameCount) {
+    if (!trimmedBuffers.has(buffer)) {
+      trimmedBuffers.set(buffer, { [buffer.length]: buffer });
     }
-    const samplesByFrameCount = trimmedSamples.get(sample) ?? {};
-    trimmedSamples.set(sample, samplesByFrameCount);
-    samplesByFrameCount[frameCount] ??= {
-      buffer: nodes.createBuffer(sample.buffer.getChannelData(0).subarray(0, frameCount)),
-      loop: null,
-    };
-    return samplesByFrameCount[frameCount];
+    const buffersByFrameCount = trimmedBuffers.get(buffer);
+    buffersByFrameCount[frameCount] ??= nodes.createBuffer(
+      buffer.getChannelData(0).subarray(0, frameCount)
+    );
+    return buffersByFrameCount[frameCount];
   }
 
-  function trimVoice(nodes, voice, endFrame) {
-    const tones = voice.tones.map((tone) => ({
-      ...tone,
-      sample: getTrimmedSample(nodes, tone.sample, getUsedFrameCount(voice, tone, endFrame)),
-    }));
-    return { ...voice, tones };
+  function scheduleVoice(nodes, voice, envelope, { startFrame, endFrame }) {
+    scheduleEnvelope(envelope, voice, startFrame);
+    for (const segment of getSoundingSegments(voice, startFrame, endFrame)) {
+      const frameCount = getUsedFrameCount(voice, segment, endFrame);
+      const buffer = getTrimmedBuffer(nodes, segment.buffer, frameCount);
+      const source = startSegment(nodes, { ...segment, buffer }, envelope, startFrame);
+      scheduleStop(source, segment, voice, startFrame);
+    }
   }
 
   function buildContext({ voices, startFrame, endFrame }) {
@@ -101,7 +105,7 @@ export function createDryRenderer(audioApi, renderQueue) {
       const envelope = nodes.createGain(0);
       envelope.connect(context.destination);
       for (const voice of group) {
-        scheduleVoice(nodes, trimVoice(nodes, voice, endFrame), envelope, startFrame);
+        scheduleVoice(nodes, voice, envelope, { startFrame, endFrame });
       }
     }
     return { context };
@@ -109,7 +113,7 @@ export function createDryRenderer(audioApi, renderQueue) {
 
   async function renderBatch(batch) {
     const buffer = await renderQueue.render(() => buildContext(batch));
-    return { startFrame: batch.startFrame, samples: buffer.getChannelData(0) };
+    return { startFrame: batch.startFrame, buffer };
   }
 
   return function renderDry(voices, startFrame, endFrame) {

@@ -3,7 +3,7 @@ import { SAMPLE_RATE } from '../audioFormat';
 import { createMixGraph } from '../graph/createMixGraph';
 import { createNodeFactory } from '../graph/createNodeFactory';
 
-const CHANNEL_INDEXES = [0, 1];
+const CHANNEL_COUNT = 2;
 
 function createLaneBuffer(context, parts, startFrame, endFrame) {
   const buffer = context.createBuffer(1, endFrame - startFrame, SAMPLE_RATE);
@@ -11,14 +11,14 @@ function createLaneBuffer(context, parts, startFrame, endFrame) {
   for (const part of parts) {
     const skippedFrameCount = Math.max(startFrame - part.startFrame, 0);
     const offset = Math.max(part.startFrame - startFrame, 0);
-    laneSamples.set(part.samples.subarray(skippedFrameCount), offset);
+    laneSamples.set(part.buffer.getChannelData(0).subarray(skippedFrameCount), offset);
   }
   return buffer;
 }
 
 function buildContext(audioApi, { dryLanes, settings, sweepStepCount, firstFrame, endFrame }) {
   const frameCount = endFrame - firstFrame;
-  const context = new audioApi.OfflineAudioContext(CHANNEL_INDEXES.length, frameCount, SAMPLE_RATE);
+  const context = new audioApi.OfflineAudioContext(CHANNEL_COUNT, frameCount, SAMPLE_RATE);
   const nodes = createNodeFactory(audioApi, context);
   const tracks = dryLanes.map(({ track }) => track);
   const graph = createMixGraph(nodes, { tracks, sweepStepCount });
@@ -33,18 +33,13 @@ function buildContext(audioApi, { dryLanes, settings, sweepStepCount, firstFrame
 }
 
 /**
- * Plays `dryLanes`, a list of { track, parts }, through the mix graph from `firstFrame`, and
- * resolves to the left and right samples from `startFrame` up to `endFrame`. The frames before
- * `startFrame` are pre-roll: they fill the delays and filters, so that slices join exactly.
+ * Plays `slice.dryLanes`, a list of { track, parts }, through the mix graph. Resolves to a stereo
+ * AudioBuffer of the frames from `slice.firstFrame` up to `slice.endFrame`, or to null for silence.
  */
 export async function renderEffects({ audioApi, renderQueue }, slice) {
-  const { firstFrame, startFrame, endFrame } = slice;
   const dryLanes = slice.dryLanes.filter(({ parts }) => parts.length > 0);
   if (dryLanes.length === 0) {
-    return CHANNEL_INDEXES.map(() => new Float32Array(endFrame - startFrame));
+    return null;
   }
-  const buffer = await renderQueue.render(() => buildContext(audioApi, { ...slice, dryLanes }));
-  return CHANNEL_INDEXES.map((index) =>
-    buffer.getChannelData(index).subarray(startFrame - firstFrame)
-  );
+  return renderQueue.render(() => buildContext(audioApi, { ...slice, dryLanes }));
 }

@@ -25,6 +25,29 @@ function deferRejection(promise) {
   return promise;
 }
 
+/**
+ * The frames from `firstFrame` up to `startFrame` are pre-roll. They fill the delays and filters,
+ * so that slices join exactly. Whole quanta keep per-quantum updates on the same frames.
+ */
+function getSliceRange(plan, startFrame) {
+  return {
+    firstFrame: Math.max(startFrame - plan.preRollFrameCount, plan.firstFrame),
+    startFrame,
+    endFrame: Math.min(startFrame + SLICE_FRAME_COUNT, alignToQuantum(plan.totalFrameCount)),
+  };
+}
+
+/** Returns the left and right samples of a slice without its pre-roll. A null `buffer` is silence. */
+function getChannels(buffer, { firstFrame, startFrame, endFrame }, totalFrameCount) {
+  const frameCount = Math.min(endFrame, totalFrameCount) - startFrame;
+  const offset = startFrame - firstFrame;
+  return [0, 1].map((channel) =>
+    buffer
+      ? buffer.getChannelData(channel).subarray(offset, offset + frameCount)
+      : new Float32Array(frameCount)
+  );
+}
+
 /** Renders the mix of `sounds` and calls `await onSlice(channels, startFrame)` in order. */
 async function renderFile(renderer, plan, sounds, onSlice) {
   const tracks = Object.keys(sounds);
@@ -39,37 +62,33 @@ async function renderFile(renderer, plan, sounds, onSlice) {
     });
   }
 
-  async function renderSlice(previousLanes, lanes, startFrame, endFrame) {
+  async function renderSlice(previousLanes, lanes, range) {
     const getDryLane = async (track, index) => ({
       track,
       parts: [...(await previousLanes[index]), ...(await lanes[index])],
     });
-    return renderEffects(renderer, {
-      dryLanes: await Promise.all(tracks.map(getDryLane)),
-      settings: plan.settings,
-      sweepStepCount: plan.sweepStepCount,
-      firstFrame: Math.max(startFrame - plan.preRollFrameCount, plan.firstFrame),
-      startFrame,
-      endFrame,
-    });
+    const dryLanes = await Promise.all(tracks.map(getDryLane));
+    const { settings, sweepStepCount } = plan;
+    return renderEffects(renderer, { ...range, dryLanes, settings, sweepStepCount });
   }
 
   const pendingSlices = [];
+
+  /** The slice stays in `pendingSlices` during `onSlice`, because its buffer owns the samples. */
   async function deliverSlice() {
-    const { startFrame, channels } = pendingSlices.shift();
-    const frameCount = plan.totalFrameCount - startFrame;
-    const fileChannels = (await channels).map((samples) => samples.subarray(0, frameCount));
+    const { range, rendering } = pendingSlices[0];
+    const channels = getChannels(await rendering, range, plan.totalFrameCount);
     renderer.renderQueue.throwIfStopped();
-    await onSlice(fileChannels, startFrame);
+    await onSlice(channels, range.startFrame);
+    pendingSlices.shift();
   }
 
-  const lastFrame = alignToQuantum(plan.totalFrameCount);
   let previousLanes = await startDryLanes(plan.firstFrame, 0);
-  for (let startFrame = 0; startFrame < lastFrame; startFrame += SLICE_FRAME_COUNT) {
-    const endFrame = Math.min(startFrame + SLICE_FRAME_COUNT, lastFrame);
-    const lanes = await startDryLanes(startFrame, endFrame);
-    const channels = deferRejection(renderSlice(previousLanes, lanes, startFrame, endFrame));
-    pendingSlices.push({ startFrame, channels });
+  for (let startFrame = 0; startFrame < plan.totalFrameCount; startFrame += SLICE_FRAME_COUNT) {
+    const range = getSliceRange(plan, startFrame);
+    const lanes = await startDryLanes(startFrame, range.endFrame);
+    const rendering = deferRejection(renderSlice(previousLanes, lanes, range));
+    pendingSlices.push({ range, rendering });
     previousLanes = lanes;
     if (pendingSlices.length === MAX_PENDING_SLICE_COUNT) {
       await deliverSlice();

@@ -14,7 +14,7 @@ function isChokedBy(voice, newVoice) {
   );
 }
 
-const countTones = (voices) => voices.reduce((count, voice) => count + voice.tones.length, 0);
+const countTones = (voices) => voices.reduce((count, voice) => count + voice.toneCount, 0);
 
 /**
  * Applies the voice limits and the hat choke, live and in exports. Returns `addVoice(voice)`, which

@@ -1,50 +1,45 @@
 import { getFrameTime, SAMPLE_RATE } from '../audioFormat';
-import { getEnvelopeLevel, getFades, getSamplePosition, getStopFrame } from './voice';
+import { getSegmentPosition } from './segments';
+import { getEnvelopeLevel, getFades, getStopFrame } from './voice';
 
-function scheduleFades(gainParam, fades, originFrame) {
-  for (const { startFrame, timeConstantFrames } of fades) {
-    const startTime = getFrameTime(Math.max(startFrame - originFrame, 0));
-    gainParam.setTargetAtTime(0, startTime, timeConstantFrames / SAMPLE_RATE);
+// In these functions the context's first frame is `originFrame` of the voice's timeline. A voice
+// that started before it resumes there.
+
+/** Schedules the fades of `voice` that are in progress at `fromFrame` or begin later. */
+export function scheduleFades(envelope, voice, fromFrame, originFrame = 0) {
+  for (const fade of getFades(voice).filter(({ endFrame }) => endFrame > fromFrame)) {
+    const startFrame = Math.max(fade.startFrame, fromFrame);
+    const startTime = getFrameTime(startFrame - originFrame);
+    envelope.gain.setValueAtTime(getEnvelopeLevel(voice, startFrame), startTime);
+    envelope.gain.setTargetAtTime(0, startTime, fade.timeConstantFrames / SAMPLE_RATE);
   }
 }
 
-function scheduleStop(sources, voice, originFrame) {
-  const stopFrame = getStopFrame(voice);
-  if (stopFrame !== Infinity) {
-    sources.forEach((source) => source.stop(getFrameTime(stopFrame - originFrame)));
-  }
-}
-
-/**
- * Plays `voice` through the GainNode `envelope` and returns its source nodes. The context's first
- * frame is `originFrame` of the voice's timeline; a voice that started earlier resumes there.
- */
-export function scheduleVoice(nodes, voice, envelope, originFrame = 0) {
+/** Schedules the level and the fades of `voice` on the GainNode `envelope`, which others may share. */
+export function scheduleEnvelope(envelope, voice, originFrame) {
   const firstFrame = Math.max(voice.startFrame, originFrame);
+  // An event applies from the frame after its biased time, so the level is set one frame early.
   const levelTime = getFrameTime(Math.max(firstFrame - originFrame - 1, 0));
   envelope.gain.setValueAtTime(getEnvelopeLevel(voice, firstFrame), levelTime);
-  const remainingFades = getFades(voice).filter((fade) => fade.endFrame > firstFrame);
-  scheduleFades(envelope.gain, remainingFades, originFrame);
-
-  const sources = [];
-  for (const tone of voice.tones) {
-    const { buffer, loop } = tone.sample;
-    const position = getSamplePosition(tone, firstFrame - voice.startFrame);
-    if (position < buffer.length) {
-      const source = nodes.createSource(buffer, { playbackRate: tone.playbackRate, loop });
-      source.connect(envelope);
-      source.start(getFrameTime(firstFrame - originFrame), getFrameTime(position));
-      sources.push(source);
-    }
-  }
-  scheduleStop(sources, voice, originFrame);
-  return sources;
+  scheduleFades(envelope, voice, firstFrame, originFrame);
 }
 
-/** Replaces the fades from `fromFrame` on, and the stop time, of a scheduled live voice. */
-export function rescheduleVoiceEnd({ voice, envelope, sources }, fromFrame) {
-  envelope.gain.cancelScheduledValues(fromFrame / SAMPLE_RATE);
-  const changedFades = getFades(voice).filter((fade) => fade.startFrame >= fromFrame);
-  scheduleFades(envelope.gain, changedFades, 0);
-  scheduleStop(sources, voice, 0);
+/** Returns a started source that plays `segment` into `envelope`. */
+export function startSegment(nodes, segment, envelope, originFrame = 0) {
+  const firstFrame = Math.max(segment.startFrame, originFrame);
+  const source = nodes.createSource(segment.buffer, segment);
+  source.connect(envelope);
+  source.start(
+    getFrameTime(firstFrame - originFrame),
+    getFrameTime(getSegmentPosition(segment, firstFrame))
+  );
+  return source;
+}
+
+/** Sets or moves the stop time of `source`. Disconnecting a native source instead would leak it. */
+export function scheduleStop(source, segment, voice, originFrame = 0) {
+  const stopFrame = Math.min(segment.endFrame, getStopFrame(voice));
+  if (stopFrame !== Infinity) {
+    source.stop(getFrameTime(stopFrame - originFrame));
+  }
 }

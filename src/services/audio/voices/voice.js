@@ -1,8 +1,9 @@
 import { SEMITONES_PER_OCTAVE } from '../../../constants/music';
 import { getFrameCount, HEADROOM_FACTOR } from '../audioFormat';
+import { createSampleSegments } from './segments';
 
 /** The balance between the lanes. Samples are loudness-matched only within a lane. */
-const LANE_LEVELS = { melody: 0.8, chords: 0.45, bass: 0.9, rhythm: 1 };
+const LANE_LEVELS = { melody: 0.68, chords: 0.36, bass: 0.62, rhythm: 0.72 };
 const MAX_VELOCITY = 127;
 
 /** A fade is exponential. After this many time constants it is at -70 dB and its sources stop. */
@@ -19,15 +20,11 @@ function getNearestSample(samples, pitch) {
   );
 }
 
-function createPitchedTone(sound, pitch) {
+function createPitchedSegments(sound, pitch, startFrame) {
   const sample = getNearestSample(sound.samples, pitch);
   // An AudioParam holds a float32. Positions computed from the same value match the engine's.
   const playbackRate = Math.fround(2 ** ((pitch - sample.rootPitch) / SEMITONES_PER_OCTAVE));
-  return { sample, playbackRate };
-}
-
-function getToneFrameCount({ sample, playbackRate }) {
-  return sample.loop ? Infinity : Math.ceil(sample.buffer.length / playbackRate);
+  return createSampleSegments(sample, playbackRate, startFrame);
 }
 
 /** Returns the frame at which a note that ends at `endFrame` is released. A drum plays to its end. */
@@ -36,21 +33,22 @@ export function getReleaseFrame({ track, startFrame }, endFrame) {
 }
 
 /**
- * Returns one note as plain data: `tones` (three for a chord) that share an envelope. The envelope
- * holds `level` from `startFrame`, fades slowly from `releaseFrame`, and quickly from `cutFrame`.
+ * Returns one note as plain data: the `segments` of its tones (three for a chord), which share an
+ * envelope. It holds `level`, fades slowly from `releaseFrame`, and fades quickly from `cutFrame`.
  */
 export function createVoice(sound, { track, row, pitches, velocity, startFrame, endFrame }) {
-  const tones =
+  const segments =
     track === 'rhythm'
-      ? [{ sample: sound.samples[row], playbackRate: 1 }]
-      : pitches.map((pitch) => createPitchedTone(sound, pitch));
+      ? createSampleSegments(sound.samples[row], 1, startFrame)
+      : pitches.flatMap((pitch) => createPitchedSegments(sound, pitch, startFrame));
   return {
     track,
     row,
-    tones,
+    segments,
+    toneCount: pitches.length,
     level: ((velocity / MAX_VELOCITY) ** 2 * LANE_LEVELS[track]) / HEADROOM_FACTOR,
     startFrame,
-    sampleEndFrame: startFrame + Math.max(...tones.map(getToneFrameCount)),
+    sampleEndFrame: Math.max(...segments.map((segment) => segment.endFrame)),
     releaseFrame: getReleaseFrame({ track, startFrame }, endFrame),
     releaseFrameCount: Math.max(getFrameCount(sound.releaseSeconds), MIN_RELEASE_FRAME_COUNT),
     cutFrame: Infinity,
@@ -91,13 +89,12 @@ export function getEnvelopeLevel(voice, frame) {
   }, voice.level);
 }
 
-/** Returns the fractional frame of its sample that `tone` reads `elapsedFrameCount` after it starts. */
-export function getSamplePosition({ sample: { loop }, playbackRate }, elapsedFrameCount) {
-  const position = elapsedFrameCount * playbackRate;
-  if (!loop || position < loop.endFrame) {
-    return position;
-  }
-  return loop.startFrame + ((position - loop.startFrame) % (loop.endFrame - loop.startFrame));
+/** Returns the segments of `voice` that sound from `startFrame` up to `endFrame`. */
+export function getSoundingSegments(voice, startFrame, endFrame = Infinity) {
+  const lastFrame = Math.min(getStopFrame(voice), endFrame);
+  return voice.segments.filter(
+    (segment) => Math.max(segment.startFrame, startFrame) < Math.min(segment.endFrame, lastFrame)
+  );
 }
 
 /** Orders voices by start. The row breaks ties, so that stealing does not depend on call order. */
