@@ -1,4 +1,3 @@
-import { writeMidi } from 'midi-file';
 import { TRACK_LABELS } from '../constants/labels';
 import { MAX_EXPORT_BAR_COUNT, STEPS_PER_BAR, STEPS_PER_BEAT } from '../constants/music';
 import { SOUNDS } from '../constants/sounds';
@@ -6,63 +5,58 @@ import { getAudibleTracks } from '../music/jam';
 import { getNoteEvents } from '../music/noteEvents';
 import { getSectionLabel } from '../music/sections';
 import { createSegments, getLoopSectionIds } from '../music/songOrder';
+import {
+  EXPORT_SIGNATURE,
+  MAX_DATA_VALUE,
+  META_TYPE,
+  MICROSECONDS_PER_MINUTE,
+  STATUS,
+} from './midi/fileConstants';
 import { getSharpCount } from './midi/keySignature';
-
-/** A text event that tells the importer that the track names are lane names. */
-export const EXPORT_SIGNATURE = 'Made with Tonetile';
-
-export const MICROSECONDS_PER_MINUTE = 60000000;
+import {
+  createMetaEvent,
+  createTextEvent,
+  encodeUnsignedInteger,
+  writeMidiFile,
+} from './midi/writeMidiFile';
 
 const TICKS_PER_BEAT = 960;
 const TICKS_PER_STEP = TICKS_PER_BEAT / STEPS_PER_BEAT;
 const VOLUME_CONTROLLER = 7;
-const MAX_CONTROLLER_VALUE = 127;
 const RELEASE_VELOCITY = 64;
-const COMMON_TIME = { numerator: 4, denominator: 4, metronome: 24, thirtyseconds: 8 };
+
+/** 4 beats of 1/2² note, a click every 24 clocks, and 8 thirty-second notes a beat. */
+const COMMON_TIME_BYTES = [4, 2, 24, 8];
 
 const convertStepsToTicks = (steps) => Math.round(steps * TICKS_PER_STEP);
 
-/** `writeMidi` writes one byte per character, so it takes UTF-8 as a string of byte values. */
-const encodeText = (text) => String.fromCharCode(...new TextEncoder().encode(text));
-
-/** Ends the track at `endTick`, and sets each event's `deltaTime` from its absolute `tick`. */
-function finishTrack(events, endTick) {
-  const trackEvents = [...events, { type: 'endOfTrack', tick: endTick }];
-  trackEvents.forEach((event, index) => {
-    event.deltaTime = event.tick - (trackEvents[index - 1]?.tick ?? 0);
-  });
-  return trackEvents;
-}
-
 function createConductorEvents(jam, segments) {
   const microsecondsPerBeat = Math.round(MICROSECONDS_PER_MINUTE / jam.bpm);
-  const scale = jam.scale === 'minor' ? 1 : 0;
+  const keySignatureBytes = [getSharpCount(jam) & 0xff, jam.scale === 'minor' ? 1 : 0];
   return [
-    { type: 'trackName', tick: 0, text: encodeText(jam.name) },
-    { type: 'text', tick: 0, text: EXPORT_SIGNATURE },
-    { type: 'timeSignature', tick: 0, ...COMMON_TIME },
-    { type: 'keySignature', tick: 0, key: getSharpCount(jam), scale },
-    { type: 'setTempo', tick: 0, microsecondsPerBeat },
-    ...segments.map(({ sectionId, startStep }) => ({
-      type: 'marker',
-      tick: convertStepsToTicks(startStep),
-      text: getSectionLabel(sectionId),
-    })),
+    createTextEvent(0, META_TYPE.trackName, jam.name),
+    createTextEvent(0, META_TYPE.text, EXPORT_SIGNATURE),
+    createMetaEvent(0, META_TYPE.timeSignature, COMMON_TIME_BYTES),
+    createMetaEvent(0, META_TYPE.keySignature, keySignatureBytes),
+    createMetaEvent(0, META_TYPE.tempo, encodeUnsignedInteger(microsecondsPerBeat, 3)),
+    ...segments.map(({ sectionId, startStep }) =>
+      createTextEvent(convertStepsToTicks(startStep), META_TYPE.marker, getSectionLabel(sectionId))
+    ),
   ];
 }
 
-function createSetupEvents(jam, track, channel) {
+function createSetupEvents(jam, track, channelIndex) {
   const { soundIndex, volume } = jam.tracks[track];
-  const value = Math.round(volume * MAX_CONTROLLER_VALUE);
+  const volumeValue = Math.round(volume * MAX_DATA_VALUE);
   const events = [
-    { type: 'trackName', tick: 0, text: TRACK_LABELS[track] },
-    { type: 'controller', tick: 0, channel, controllerType: VOLUME_CONTROLLER, value },
+    createTextEvent(0, META_TYPE.trackName, TRACK_LABELS[track]),
+    { tick: 0, bytes: [STATUS.controller | channelIndex, VOLUME_CONTROLLER, volumeValue] },
   ];
   if (track === 'rhythm') {
     return events;
   }
-  const programNumber = SOUNDS[track][soundIndex].midiProgram;
-  return [...events, { type: 'programChange', tick: 0, channel, programNumber }];
+  const { midiProgram } = SOUNDS[track][soundIndex];
+  return [...events, { tick: 0, bytes: [STATUS.programChange | channelIndex, midiProgram] }];
 }
 
 /**
@@ -93,21 +87,15 @@ function createKeyPresses(noteEvents) {
   return presses;
 }
 
-function createNoteMessages(noteEvents, channel) {
+function createNoteMessages(noteEvents, channelIndex) {
   const presses = createKeyPresses(noteEvents);
   const noteOffs = presses.map(({ pitch, endTick }) => ({
-    type: 'noteOff',
     tick: endTick,
-    channel,
-    noteNumber: pitch,
-    velocity: RELEASE_VELOCITY,
+    bytes: [STATUS.noteOff | channelIndex, pitch, RELEASE_VELOCITY],
   }));
   const noteOns = presses.map(({ pitch, velocity, startTick }) => ({
-    type: 'noteOn',
     tick: startTick,
-    channel,
-    noteNumber: pitch,
-    velocity,
+    bytes: [STATUS.noteOn | channelIndex, pitch, velocity],
   }));
   // The sort is stable, so a note-off precedes a note-on of the same tick and never swallows it.
   return noteOffs.concat(noteOns).sort((first, second) => first.tick - second.tick);
@@ -127,14 +115,14 @@ export function encodeMidiFile(jam, barCount, sectionIds = getLoopSectionIds(jam
   const segments = createSegments(jam, sectionIds, stepCount);
   const noteEvents = getNoteEvents(jam, segments, 0, stepCount);
   const laneTracks = getAudibleTracks(jam).map((track) => {
-    const channel = jam.tracks[track].midiChannel - 1;
+    const channelIndex = jam.tracks[track].midiChannel - 1;
     const trackEvents = noteEvents.filter((event) => event.track === track);
-    return createSetupEvents(jam, track, channel).concat(createNoteMessages(trackEvents, channel));
+    return createSetupEvents(jam, track, channelIndex).concat(
+      createNoteMessages(trackEvents, channelIndex)
+    );
   });
-  const tracks = [createConductorEvents(jam, segments), ...laneTracks].map((events) =>
-    finishTrack(events, convertStepsToTicks(stepCount))
-  );
-  return Uint8Array.from(
-    writeMidi({ header: { format: 1, ticksPerBeat: TICKS_PER_BEAT }, tracks })
-  );
+  return writeMidiFile([createConductorEvents(jam, segments), ...laneTracks], {
+    ticksPerBeat: TICKS_PER_BEAT,
+    endTick: convertStepsToTicks(stepCount),
+  });
 }

@@ -4,15 +4,15 @@ import { getMaximum } from '../utils/collections';
 import { JamDataError } from './JamDataError';
 import { assignLanes, assignLanesByName } from './midi/assignLanes';
 import { createSections } from './midi/createSections';
+import { EXPORT_SIGNATURE } from './midi/fileConstants';
 import { findKey } from './midi/findKey';
 import { findTempo } from './midi/findTempo';
 import { fitLanes } from './midi/fitLanes';
 import { getSignatureKey } from './midi/keySignature';
 import { quantizeParts } from './midi/quantizeParts';
 import { readMidiFile } from './midi/readMidiFile';
-import { EXPORT_SIGNATURE } from './midiFile';
 
-/** Above the fullest export of a jam, which is about 1.5 MB. */
+/** Above the fullest export of a jam, which is about 1.4 MB. */
 export const MAX_MIDI_BYTE_COUNT = 2 * 1024 * 1024;
 
 const FALLBACK_NAME = 'Imported tune';

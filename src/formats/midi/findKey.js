@@ -2,6 +2,7 @@ import { SCALES, SEMITONES_PER_OCTAVE, STEPS_PER_BAR } from '../../constants/mus
 import { SCALE_SEMITONES } from '../../music/pitch';
 import { findBestItem, getMaximum } from '../../utils/collections';
 import { createRange, getModulo } from '../../utils/math';
+import { selectLowestNotes } from './noteGroups';
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
@@ -24,6 +25,9 @@ const NEAREST_DEGREES = {
   minor: [0, 1, 1, 2, 2, 3, 3, 4, 5, 5, 6, 6],
 };
 
+/** A tune tends to start and end on its tonic. This share of all duration goes to each end. */
+const END_NOTE_WEIGHT = 0.1;
+
 const KEYS = SCALES.flatMap((scale) =>
   createRange(SEMITONES_PER_OCTAVE).map((keyRoot) => ({ keyRoot, scale }))
 );
@@ -32,6 +36,12 @@ const KEYS = SCALES.flatMap((scale) =>
 export function getInKeyPitch({ keyRoot, scale }, pitch) {
   const semitones = getModulo(pitch - keyRoot, SEMITONES_PER_OCTAVE);
   return pitch - semitones + SCALE_SEMITONES[scale][NEAREST_DEGREES[scale][semitones]];
+}
+
+/** Returns the lowest pitch of the first step that starts a note, and of the last. */
+function getEndPitches(notes) {
+  const lowestNotes = selectLowestNotes(notes).sort((first, second) => first.step - second.step);
+  return [...lowestNotes.slice(0, 1), ...lowestNotes.slice(-1)].map(({ pitch }) => pitch);
 }
 
 /**
@@ -44,6 +54,10 @@ export function findKey(notes, signatureKey) {
   for (const { pitch, lengthSteps } of notes) {
     noteCounts[pitch % SEMITONES_PER_OCTAVE] += 1;
     durations[pitch % SEMITONES_PER_OCTAVE] += Math.min(lengthSteps, STEPS_PER_BAR);
+  }
+  const endNoteDuration = END_NOTE_WEIGHT * sumValues(durations);
+  for (const pitch of getEndPitches(notes)) {
+    durations[pitch % SEMITONES_PER_OCTAVE] += endNoteDuration;
   }
   const getPitchClass = (key, semitones) => (key.keyRoot + semitones) % SEMITONES_PER_OCTAVE;
   const countInKeyNotes = (key) =>

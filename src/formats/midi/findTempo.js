@@ -1,7 +1,7 @@
 import { MAX_BPM, MIN_BPM } from '../../constants/music';
 import { findBestItem } from '../../utils/collections';
 import { clampNumber } from '../../utils/math';
-import { MICROSECONDS_PER_MINUTE } from '../midiFile';
+import { MICROSECONDS_PER_MINUTE } from './fileConstants';
 
 /** The standard's tempo until a file sets one. */
 const DEFAULT_FILE_BPM = 120;

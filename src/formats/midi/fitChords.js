@@ -3,7 +3,7 @@ import { getChordPitchClasses, getChordPitches } from '../../music/chords';
 import { countItems, findBestItem, getMedian } from '../../utils/collections';
 import { createRange, getModulo } from '../../utils/math';
 import { findOctaveShift } from './fitPitches';
-import { getPitchClasses, groupNotesByStep } from './partTraits';
+import { getPitchClasses, groupNotesByStep } from './noteGroups';
 
 /** Less than one shared tone, so the bass note only decides between equally good triads. */
 const ROOT_IN_BASS_SCORE = 0.5;

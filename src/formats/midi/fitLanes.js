@@ -5,8 +5,9 @@ import { countItems, findBestItem } from '../../utils/collections';
 import { getInKeyPitch } from './findKey';
 import { fitChords } from './fitChords';
 import { fitDrums } from './fitDrums';
-import { fitPitches, selectLowestNotes } from './fitPitches';
+import { fitPitches } from './fitPitches';
 import { mergeParts } from './mergeParts';
+import { selectLowestNotes } from './noteGroups';
 
 /** General MIDI lists its programs in families of eight: pianos, guitars, brass and so on. */
 const PROGRAMS_PER_FAMILY = 8;
@@ -28,6 +29,7 @@ function fitRhythmLane(parts, isOwnExport) {
 
 function fitPitchedLane(jam, track, parts, isOwnExport) {
   const merged = mergeParts(track, parts, isOwnExport);
+  // The bass lane spans one octave, where a chord would be mud.
   const keptNotes =
     track === 'bass' && !isOwnExport ? selectLowestNotes(merged.notes) : merged.notes;
   const inKeyNotes = keptNotes.map(({ pitch, step, lengthSteps, accent }) => ({

@@ -2,7 +2,6 @@ import { ROW_COUNTS, SEMITONES_PER_OCTAVE } from '../../constants/music';
 import { getMidiPitch } from '../../music/pitch';
 import { countItems, findBestItem, groupItems } from '../../utils/collections';
 import { createRange } from '../../utils/math';
-import { groupNotesByStep } from './partTraits';
 
 /** In order of preference. They reach from any lane to either end of the MIDI range. */
 const OCTAVE_SHIFTS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6, -6, -7];
@@ -28,11 +27,6 @@ function foldPitch(pitch, rowPitches) {
     foldedPitch -= SEMITONES_PER_OCTAVE;
   }
   return foldedPitch;
-}
-
-/** Returns the lowest note of each step: bass chords folded into one octave would be mud. */
-export function selectLowestNotes(notes) {
-  return groupNotesByStep(notes).map((group) => findBestItem(group, ({ pitch }) => -pitch));
 }
 
 /**

@@ -1,6 +1,7 @@
 import { SEMITONES_PER_OCTAVE } from '../../constants/music';
-import { countItems, getMedian, groupItems } from '../../utils/collections';
-import { createRange, getModulo } from '../../utils/math';
+import { countItems, getMedian } from '../../utils/collections';
+import { createRange } from '../../utils/math';
+import { getPitchClasses, groupNotesByStep } from './noteGroups';
 
 const FIFTH_SEMITONES = 7;
 
@@ -16,15 +17,6 @@ const TRIAD_PITCH_CLASSES = createRange(SEMITONES_PER_OCTAVE).flatMap((root) =>
     [0, ...intervals].map((interval) => (root + interval) % SEMITONES_PER_OCTAVE)
   )
 );
-
-/** Returns the notes in lists that start on the same step. */
-export function groupNotesByStep(notes) {
-  return [...groupItems(notes, ({ step }) => step).values()];
-}
-
-export function getPitchClasses(notes) {
-  return new Set(notes.map(({ pitch }) => getModulo(pitch, SEMITONES_PER_OCTAVE)));
-}
 
 function isTriad(pitchClasses) {
   return (

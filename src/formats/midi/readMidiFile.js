@@ -1,5 +1,6 @@
 import { JamDataError } from '../JamDataError';
 import { createByteReader } from './createByteReader';
+import { HEADER_CHUNK_ID, TRACK_CHUNK_ID } from './fileConstants';
 import { readTrackEvents } from './readTrackEvents';
 
 // The parser of the midi-file package is not used: a negative length moves it backwards, so a
@@ -8,8 +9,6 @@ import { readTrackEvents } from './readTrackEvents';
 /** Above the fullest export of a jam. */
 export const MAX_MIDI_NOTE_COUNT = 200000;
 
-const HEADER_CHUNK_ID = 'MThd';
-const TRACK_CHUNK_ID = 'MTrk';
 const SEQUENTIAL_FORMAT = 2;
 const TIME_CODE_FLAG = 0x8000;
 const PITCH_COUNT = 128;

@@ -1,26 +1,7 @@
 import { JamDataError } from '../JamDataError';
 import { createByteReader } from './createByteReader';
+import { MAX_DATA_VALUE, META_TYPE, STATUS } from './fileConstants';
 
-const STATUS = {
-  noteOff: 0x80,
-  noteOn: 0x90,
-  programChange: 0xc0,
-  channelPressure: 0xd0,
-  systemExclusive: 0xf0,
-  escape: 0xf7,
-  meta: 0xff,
-};
-
-const META_TYPE = {
-  text: 0x01,
-  trackName: 0x03,
-  endOfTrack: 0x2f,
-  tempo: 0x51,
-  timeSignature: 0x58,
-  keySignature: 0x59,
-};
-
-const MAX_DATA_VALUE = 0x7f;
 const MAX_TEXT_BYTE_COUNT = 256;
 
 const decodeText = (data) => new TextDecoder().decode(data.subarray(0, MAX_TEXT_BYTE_COUNT));
