@@ -106,8 +106,9 @@ export function createFakeMidiBridge({ clock, hostTimeOffsetMs = 0 }) {
     plugDevice,
     isPortOpen: (portId) => openPortIds.has(portId),
 
-    unplugDevice(portId) {
-      ports.delete(portId);
+    /** Removes the ports of one device. */
+    unplugDevice(...portIds) {
+      portIds.forEach((portId) => ports.delete(portId));
       emitters.onPortsChanged.emit();
     },
 

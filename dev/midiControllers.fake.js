@@ -51,7 +51,7 @@ function createFakeSurface({ midiPort, ports, portId, interpretBytes, encodeTouc
     portId,
     subscribe: emitter.subscribe,
     plug: () => ports.forEach(midiPort.plugDevice),
-    unplug: () => ports.forEach(({ id }) => midiPort.unplugDevice(id)),
+    unplug: () => midiPort.unplugDevice(...ports.map(({ id }) => id)),
     /** True in the Launchpad's programmer mode or the LinnStrument's User Firmware Mode. */
     isMapped: () => surface.isMapped,
     /** Returns a CSS color, or null for an unlit LED. */

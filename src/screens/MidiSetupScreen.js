@@ -9,9 +9,9 @@ import ClockSwitches from '../components/midi/ClockSwitches';
 import ControllerSection from '../components/midi/ControllerSection';
 import DeviceList from '../components/midi/DeviceList';
 import LaneChannels from '../components/midi/LaneChannels';
-import PreferenceSwitchRow from '../components/midi/PreferenceSwitchRow';
 import PageScreen from '../components/PageScreen';
 import PillButton from '../components/PillButton';
+import PreferenceSwitch from '../components/settings/PreferenceSwitch';
 import ChannelPickerSheet from '../components/sheets/ChannelPickerSheet';
 import { MAX_CONTENT_WIDTH, palette, space } from '../constants/tokens';
 import { useMidi } from '../contexts/stores';
@@ -49,7 +49,7 @@ export default function MidiSetupScreen() {
           <BluetoothScan />
           <GroupHeading>Lane channels</GroupHeading>
           <LaneChannels onSelectTrack={setPickerTrack} />
-          <PreferenceSwitchRow
+          <PreferenceSwitch
             name="midiOnly"
             icon={VolumeX}
             iconColor={palette.primaryLight}

@@ -2,7 +2,7 @@ import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
 import { palette } from '../../constants/tokens';
 import { usePlayback, usePreferences } from '../../contexts/stores';
-import PreferenceSwitchRow from './PreferenceSwitchRow';
+import PreferenceSwitch from '../settings/PreferenceSwitch';
 
 function getFollowDescription({ isReceiving, isFollowing, externalBpm }) {
   if (isFollowing) {
@@ -21,7 +21,7 @@ export default function ClockSwitches() {
   const externalBpm = usePlayback((state) => state.externalBpm);
   return (
     <>
-      <PreferenceSwitchRow
+      <PreferenceSwitch
         name="midiClockSend"
         icon={ClockArrowUp}
         iconColor={palette.gold}
@@ -32,7 +32,7 @@ export default function ClockSwitches() {
             : 'Devices start, stop and keep time with your jam'
         }
       />
-      <PreferenceSwitchRow
+      <PreferenceSwitch
         name="midiClockReceive"
         icon={ClockArrowDown}
         highlightColor={isFollowing ? palette.live : undefined}

@@ -5,8 +5,8 @@ import { useMidi, usePreferences } from '../../contexts/stores';
 import { findControllerProfile } from '../../services/midi/controllers/controllerProfiles';
 import AppText from '../AppText';
 import Card from '../Card';
+import PreferenceSwitch from '../settings/PreferenceSwitch';
 import PadDiagram from './PadDiagram';
-import PreferenceSwitchRow from './PreferenceSwitchRow';
 
 const SUPPORTED_MODELS = 'a LinnStrument, or a Launchpad X, Mini MK3 or Pro MK3';
 
@@ -47,7 +47,7 @@ export default function ControllerSection() {
   const profile = useMidi(selectProfile);
   return (
     <>
-      <PreferenceSwitchRow
+      <PreferenceSwitch
         name="surfaceController"
         icon={Grid3x3}
         iconColor={trackColors.melody}

@@ -1,4 +1,12 @@
+import { findControllerProfile } from '../../services/midi/controllers/controllerProfiles';
+
 const TRANSPORT_LABELS = { usb: 'USB', bluetooth: 'Bluetooth' };
+
+const DISABLED_STATE_LABELS = {
+  closed: 'Off',
+  failed: 'Busy. Close other music apps, then switch it on.',
+  disconnected: 'Disconnected',
+};
 
 /** Returns the device's name, followed by the port's when the device has several in `ports`. */
 export function getPortTitle(port, ports) {
@@ -8,18 +16,16 @@ export function getPortTitle(port, ports) {
     : port.name;
 }
 
-function getPortUse({ status, isController, hasOutput }) {
-  if (status === 'open' || status === 'opening') {
-    const use = hasOutput ? 'Plays your lanes' : 'Input only';
-    return isController ? 'Shows the grid' : use;
+function getPortState(port) {
+  if (!port.enabled) {
+    return DISABLED_STATE_LABELS[port.status];
   }
-  return {
-    closed: 'Off',
-    failed: 'Busy. Close other music apps, then switch it on.',
-    disconnected: 'Disconnected',
-  }[status];
+  if (port.isReserved) {
+    return findControllerProfile(port) ? 'Shows the grid' : 'Not in use';
+  }
+  return port.hasOutput ? 'Plays your lanes' : 'Input only';
 }
 
 export function getPortDescription(port) {
-  return `${TRANSPORT_LABELS[port.transport]} · ${getPortUse(port)}`;
+  return `${TRANSPORT_LABELS[port.transport]} · ${getPortState(port)}`;
 }

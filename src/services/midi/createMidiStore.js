@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { findControllerProfile } from './controllers/controllerProfiles';
+import { isControllerPort } from './controllers/controllerProfiles';
 import { createSurfaceSessions } from './controllers/createSurfaceSessions';
 import { createBluetoothScanner, IDLE_BLUETOOTH_STATE } from './createBluetoothScanner';
 
@@ -24,9 +24,7 @@ export function createMidiStore({
 
   function applyPreferences({ disabledMidiPortIds, surfaceController }, previous = {}) {
     if (surfaceController !== previous.surfaceController) {
-      midiPort.reserveControllerPorts(
-        (port) => surfaceController && findControllerProfile(port) !== undefined
-      );
+      midiPort.reservePorts((port) => surfaceController && isControllerPort(port));
     }
     if (disabledMidiPortIds !== previous.disabledMidiPortIds) {
       midiPort.setDisabledPortIds(disabledMidiPortIds);
@@ -95,6 +93,7 @@ export function createMidiStore({
       stopAllNotes() {
         playbackStore.getState().stop();
         midiPort.allNotesOff();
+        showToast({ type: 'success', title: 'All notes stopped' });
       },
 
       startBluetoothScan: scanner.startScan,

@@ -8,7 +8,9 @@ export function createSurfaceSessions({ midiPort, editorStore, playbackStore }) 
   return {
     /** Starts a session for each open controller in `ports` and ends every other session. */
     updateSessions(ports) {
-      const controllers = ports.filter((port) => port.isController && port.status === 'open');
+      const controllers = ports.filter(
+        (port) => port.isReserved && port.status === 'open' && findControllerProfile(port)
+      );
       for (const [portId, session] of sessionsByPortId) {
         if (!controllers.some(({ id }) => id === portId)) {
           sessionsByPortId.delete(portId);

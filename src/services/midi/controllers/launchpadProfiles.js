@@ -42,7 +42,7 @@ function encodeColor({ color, level }) {
   return [r, g, b].map((component) => Math.round(component * scale));
 }
 
-function createLaunchpadProfile({ name, deviceId, namePattern, portIndex, buttons }) {
+function createLaunchpadProfile({ name, deviceId, namePattern, portIndexes, buttons }) {
   const createSysex = (...data) => [...NOVATION_HEADER, deviceId, ...data, SYSEX_END];
 
   function decodeMessage(bytes) {
@@ -59,7 +59,8 @@ function createLaunchpadProfile({ name, deviceId, namePattern, portIndex, button
     columnCount: PAD_COUNT_PER_SIDE,
     buttons,
     buttonGuide: BUTTON_GUIDE,
-    matchesPort: (port) => namePattern.test(port.name) && port.portIndex === portIndex,
+    matchesPort: (port) => namePattern.test(port.name) && port.portIndex === portIndexes.midi,
+    matchesDawPort: (port) => namePattern.test(port.name) && port.portIndex === portIndexes.daw,
     enterMessages: [createSysex(PROGRAMMER_MODE_COMMAND, 1)],
     configurationMessages: [],
     leaveMessages: [createSysex(PROGRAMMER_MODE_COMMAND, 0)],
@@ -80,7 +81,7 @@ export const launchpadXProfile = createLaunchpadProfile({
   name: 'Launchpad X',
   deviceId: 0x0c,
   namePattern: /Launchpad X/i,
-  portIndex: 1,
+  portIndexes: { daw: 0, midi: 1 },
   buttons: { ...LANE_BUTTONS, ...ARROW_BUTTONS, play: 19 },
 });
 
@@ -88,7 +89,7 @@ export const launchpadMiniProfile = createLaunchpadProfile({
   name: 'Launchpad Mini MK3',
   deviceId: 0x0d,
   namePattern: /Launchpad Mini MK3/i,
-  portIndex: 1,
+  portIndexes: { daw: 0, midi: 1 },
   buttons: { ...LANE_BUTTONS, ...ARROW_BUTTONS, play: 19 },
 });
 
@@ -96,6 +97,6 @@ export const launchpadProProfile = createLaunchpadProfile({
   name: 'Launchpad Pro MK3',
   deviceId: 0x0e,
   namePattern: /Launchpad Pro MK3/i,
-  portIndex: 0,
+  portIndexes: { midi: 0, daw: 2 },
   buttons: { ...LANE_BUTTONS, ...PRO_ARROW_BUTTONS, play: 20 },
 });

@@ -112,6 +112,7 @@ export const linnStrumentProfile = {
   buttonGuide:
     'The top four switches on the left choose the lane. The next three switch the melody rows, turn the page, and play or stop. You can also slide along a row to sustain.',
   matchesPort: (port) => /LinnStrument/i.test(port.name),
+  matchesDawPort: () => false,
   enterMessages: createModeMessages(1),
   // In slide mode the next cell's note-on precedes the last cell's note-off, like a held pad.
   configurationMessages: createRange(ROW_COUNT).map((row) => [
