@@ -1,11 +1,9 @@
-import { createTestJam } from '../../tests/support/jams';
 import { captureAtEverySize } from '../support/capture';
 
 const scrollTo = (locator) => locator.evaluate((node) => node.scrollIntoView({ block: 'start' }));
 
 captureAtEverySize('settings', async ({ app, page, saveScreenshot }) => {
   await app.launch();
-  await app.loadJam(createTestJam({ name: 'Sunday Lights' }));
   await app.navigateTo('Settings');
   await saveScreenshot('settings');
 

@@ -4,12 +4,23 @@ import { createGlow, setColorAlpha } from '../../utils/color';
 import AppText from '../AppText';
 import PressableScale from '../PressableScale';
 
+const RING_WIDTH = 2;
+const SELECTION_GAP = 2;
+
 const getSpokenName = (name) => name.replace('♭', ' flat').replace('♯', ' sharp');
 
 /** One `tone` of getKeyTones as a choice of key root. It is filled while a row plays that tone. */
-export default function KeyRootButton({ tone, isSelected, onSelect, style }) {
+export default function KeyRootButton({
+  tone,
+  isSelected,
+  cornerRadius = radii.pill,
+  onSelect,
+  style,
+}) {
   const { pitchClass, name, color, isOnGrid } = tone;
-  const backgroundColor = isOnGrid ? color : setColorAlpha(color, 0.12);
+  const backgroundColor = isOnGrid ? color : setColorAlpha(color, 0.16);
+  const inset = isSelected ? SELECTION_GAP : -RING_WIDTH;
+  const fillStyle = { inset, backgroundColor, borderRadius: cornerRadius - RING_WIDTH - inset };
   return (
     <PressableScale
       role="radio"
@@ -18,11 +29,12 @@ export default function KeyRootButton({ tone, isSelected, onSelect, style }) {
       onPress={() => onSelect(pitchClass)}
       style={[
         styles.button,
+        { borderRadius: cornerRadius },
         isSelected && { borderColor: palette.text, boxShadow: createGlow(color) },
         style,
       ]}
     >
-      <View style={[styles.fill, { backgroundColor }, isSelected && styles.selectedFill]} />
+      <View style={[styles.fill, fillStyle]} />
       <AppText
         variant="label"
         maxFontSizeMultiplier={1.3}
@@ -39,11 +51,11 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 2.5,
+    borderWidth: RING_WIDTH,
     borderColor: 'transparent',
+    // An opaque base keeps the contrast of a dimmed name the same on every surface.
+    backgroundColor: palette.background,
   },
-  fill: { position: 'absolute', inset: -1, borderRadius: radii.pill },
-  selectedFill: { inset: 2 },
+  fill: { position: 'absolute' },
   name: { fontFamily: fontFamilies.bold },
 });

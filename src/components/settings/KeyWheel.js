@@ -5,6 +5,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { palette, TRANSITION_DURATION_MS } from '../../constants/tokens';
 import { getFifthsIndex } from '../../music/noteColors';
 import { getTonicName } from '../../music/noteNames';
+import { setColorAlpha } from '../../utils/color';
 import { getModulo } from '../../utils/math';
 import AppText from '../AppText';
 import KeyRootButton from './KeyRootButton';
@@ -19,6 +20,7 @@ const DEGREES_PER_FIFTH = 30;
 
 /** A key's seven tones are adjacent fifths: half the circle, starting this far from the tonic. */
 const BAND_START_FIFTHS = { major: -1, minor: -4 };
+const BAND_COLOR = setColorAlpha(palette.primaryLight, 0.3);
 const BAND_PATH = `M${CENTER} ${CENTER - RING_RADIUS}a1 1 0 0 1 0 ${2 * RING_RADIUS}`;
 
 function getButtonStyle(fifthsIndex) {
@@ -55,12 +57,7 @@ function KeyBand({ keyRoot, scale }) {
           stroke={palette.inset}
           strokeWidth={BAND_WIDTH}
         />
-        <Path
-          d={BAND_PATH}
-          stroke={palette.border}
-          strokeWidth={BAND_WIDTH}
-          strokeLinecap="round"
-        />
+        <Path d={BAND_PATH} stroke={BAND_COLOR} strokeWidth={BAND_WIDTH} strokeLinecap="round" />
       </Svg>
     </Animated.View>
   );

@@ -52,7 +52,7 @@ export default function OutputDelayCard() {
       icon={Ear}
       iconColor={trackColors.chords}
       title="Wireless delay"
-      description="Holds the picture and taps back to match wireless headphones and hearing aids"
+      description="Keeps picture and vibration in time with wireless headphones and hearing aids"
     >
       <View>
         <Stepper label="wireless delay" value={delayMs} onChange={changeDelay} {...range}>

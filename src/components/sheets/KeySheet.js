@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_TARGET_SIZE } from '../../constants/tokens';
+import { radii, TOUCH_TARGET_SIZE } from '../../constants/tokens';
 import { getKeyName } from '../../music/noteNames';
 import BottomSheet from '../BottomSheet';
 import KeyModeControls from '../settings/KeyModeControls';
@@ -31,6 +31,7 @@ export default function KeySheet({ onClose }) {
             key={tone.pitchClass}
             tone={tone}
             isSelected={tone.pitchClass === jamKey.keyRoot}
+            cornerRadius={radii.control}
             onSelect={(keyRoot) => changeKey({ keyRoot })}
             style={[styles.root, isWide && styles.rootInOneRow]}
           />
@@ -46,9 +47,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: 4,
+    rowGap: 6,
     paddingTop: 6,
   },
-  root: { width: '16%', height: TOUCH_TARGET_SIZE },
-  rootInOneRow: { width: '7.8%' },
+  root: { width: '15.2%', minWidth: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+  rootInOneRow: { width: '7.5%' },
 });

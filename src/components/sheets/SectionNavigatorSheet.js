@@ -18,8 +18,8 @@ import SectionMap from './sections/SectionMap';
 import SectionNotice from './sections/SectionNotice';
 import { useSectionActions } from './sections/useSectionActions';
 
-/** The map is wider than the sheet's other content, which gives 44 pt tiles on a 390 pt phone. */
-const MAP_MARGIN = 9;
+/** The padding and the border on each side of a BottomSheet's content. */
+const SHEET_INSET = space.screen + 1;
 const SHEET_WIDTH = 540;
 const SPLIT_SHEET_WIDTH = 780;
 
@@ -58,7 +58,7 @@ export default function SectionNavigatorSheet({ onClose }) {
     <BottomSheet title="Sections" subtitle={summary} maxWidth={maxWidth} onClose={onClose}>
       <SectionNotice copiedSection={copiedSection} lastEdit={lastEdit} />
       <SectionMap
-        layout={getMapLayout(sheetWidth - 2 * MAP_MARGIN, isSplit ? 2 : 1)}
+        layout={getMapLayout(sheetWidth - 2 * SHEET_INSET, isSplit ? 2 : 1)}
         hasCopiedSection={copiedSection !== null}
         onSelect={editSection}
         onAction={runAction}

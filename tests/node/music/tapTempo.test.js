@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { assert, integer, property } from 'fast-check';
 import { MAX_BPM, MIN_BPM } from '../../../src/constants/music';
 import { addTap, getTappedBpm, TAP_TIMEOUT_MS } from '../../../src/music/tapTempo';
 import { createRange } from '../../../src/utils/math';
@@ -10,8 +10,8 @@ test('one tap gives no tempo', () => {
 });
 
 test('even taps give their tempo, over the whole range', () => {
-  fc.assert(
-    fc.property(fc.integer({ min: MIN_BPM, max: MAX_BPM }), (bpm) => {
+  assert(
+    property(integer({ min: MIN_BPM, max: MAX_BPM }), (bpm) => {
       const timesMs = createRange(4).map((index) => (index * 60000) / bpm);
 
       expect(getBpmAfterTaps(timesMs)).toBe(bpm);

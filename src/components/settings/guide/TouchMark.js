@@ -7,7 +7,7 @@ const RING_RADIUS = 11.5;
 const ARROWHEAD_PATH = 'M-4.5 -4.5L0 0L-4.5 4.5';
 
 /** Three quarters of a ring, clockwise from the top, like a timer that is running. */
-const HOLD_PATH = `M0 ${-RING_RADIUS}A${RING_RADIUS} ${RING_RADIUS} 0 1 1 ${-RING_RADIUS} 0`;
+const getHoldPath = (radius) => `M0 ${-radius}A${radius} ${radius} 0 1 1 ${-radius} 0`;
 
 function DragArrow({ from, to }) {
   const length = Math.hypot(to.x - from.x, to.y - from.y);
@@ -22,7 +22,7 @@ function DragArrow({ from, to }) {
 }
 
 /** A fingertip on a diagram. `kind` is tap, doubleTap, hold or drag; a drag also has `to`. */
-export default function TouchMark({ kind, at, to }) {
+export default function TouchMark({ kind, at, to, hasDot = true, radius = RING_RADIUS }) {
   const center = getCellCenter(at);
   return (
     <G
@@ -34,13 +34,20 @@ export default function TouchMark({ kind, at, to }) {
       {kind === 'drag' ? (
         <DragArrow from={center} to={getCellCenter(to)} />
       ) : (
-        <Circle r={RING_RADIUS} stroke={palette.text} strokeWidth={1.5} />
+        <Circle r={radius} stroke={palette.text} strokeWidth={1.5} />
       )}
       {kind === 'doubleTap' && (
-        <Circle r={RING_RADIUS + 4.5} stroke={palette.textSecondary} strokeWidth={1.5} />
+        <Circle r={radius + 4.5} stroke={palette.textSecondary} strokeWidth={1.5} />
       )}
-      {kind === 'hold' && <Path d={HOLD_PATH} stroke={palette.live} strokeWidth={3.5} />}
-      <Circle r={FINGER_RADIUS} fill={palette.text} stroke={palette.background} strokeWidth={1.5} />
+      {kind === 'hold' && <Path d={getHoldPath(radius)} stroke={palette.live} strokeWidth={3.5} />}
+      {hasDot && (
+        <Circle
+          r={FINGER_RADIUS}
+          fill={palette.text}
+          stroke={palette.background}
+          strokeWidth={1.5}
+        />
+      )}
     </G>
   );
 }

@@ -5,6 +5,7 @@ import { setColorAlpha } from '../../../utils/color';
 import { createRange } from '../../../utils/math';
 import {
   CONTROL_COLUMN_SHAPES,
+  createButtonTouch,
   createDrag,
   createEffectsColumnShapes,
   createLabelShape,
@@ -13,16 +14,17 @@ import {
   createTouch,
 } from './diagramParts';
 
-const ICON_POINT = [1.2, 2.8];
-const SOLO_POINT = [1.2, 0.3];
-const LOOP_POINT = [1.9, 1.2];
+const ICON_POINT = [0.5, 3.6];
+const SOLO_POINT = [0.5, 0.4];
+const LOOP_POINT = [1.2, 2];
+const LOOP_RING_RADIUS = 24;
 
 function createLoopShapes(loopMode, label) {
   const color = loopModeColors[loopMode];
   const icon = LOOP_MODE_ICONS[loopMode];
   return [
-    { at: [0.3, 1.3], width: 2.4, height: 2.4, color, icon, style: { borderRadius: radii.pill } },
-    createLabelShape([3.3, 2], 3.4, label),
+    { at: [0.5, 1.3], width: 2.4, height: 2.4, color, icon, style: { borderRadius: radii.pill } },
+    createLabelShape([3.6, 2], 3.4, label),
   ];
 }
 
@@ -38,13 +40,13 @@ export const LANE_GESTURES = [
     title: 'Enlarge a lane',
     description: "Tap the lane's icon. Tap it again to see all four.",
     shapes: [...CONTROL_COLUMN_SHAPES, createNoteShape([3, 2], { width: 3, height: 2 })],
-    touches: [createTouch('tap', ICON_POINT)],
+    touches: [createButtonTouch('tap', ICON_POINT)],
   },
   {
     title: 'Change the sound',
     description: "Hold the lane's icon, then slide or tap to try each sound.",
     shapes: [...CONTROL_COLUMN_SHAPES, createLabelShape([3, 1], 4, 'Marimba', trackColors.melody)],
-    touches: [createDrag(ICON_POINT, [5.5, ICON_POINT[1]]), createTouch('hold', ICON_POINT)],
+    touches: [createDrag([2, 3], [5.8, 3]), createButtonTouch('hold', ICON_POINT)],
   },
   {
     title: 'Solo or mute',
@@ -54,7 +56,7 @@ export const LANE_GESTURES = [
       createNoteShape([3, 3], { width: 2 }),
       createNoteShape([5, 1]),
     ],
-    touches: [createTouch('tap', SOLO_POINT)],
+    touches: [createButtonTouch('tap', SOLO_POINT)],
   },
   {
     title: 'Set the MIDI channel',
@@ -63,7 +65,7 @@ export const LANE_GESTURES = [
       ...CONTROL_COLUMN_SHAPES,
       createLabelShape([3, 2], 4, 'Channel 5', palette.midiChannel),
     ],
-    touches: [createTouch('hold', SOLO_POINT)],
+    touches: [createButtonTouch('hold', SOLO_POINT)],
   },
   {
     title: 'Pick an effect',
@@ -75,7 +77,7 @@ export const LANE_GESTURES = [
     touches: [createTouch('tap', [5.5, 2])],
   },
   {
-    title: 'Set its amount',
+    title: "Set an effect's amount",
     description: 'Slide up or down the column, starting anywhere.',
     shapes: [...createEffectsColumnShapes(EFFECT_ICONS.compDist, 3.4), createNoteShape([1, 1])],
     touches: [createDrag([5.5, 0.2], [5.5, 2.6])],
@@ -84,18 +86,18 @@ export const LANE_GESTURES = [
 
 export const SONG_GESTURES = [
   {
-    title: 'Loop a section or the song',
+    title: 'Loop section or song',
     description: 'Tap the loop button to switch between the two.',
     hasCells: false,
     shapes: createLoopShapes('section', 'Section'),
-    touches: [createTouch('tap', LOOP_POINT)],
+    touches: [createButtonTouch('tap', LOOP_POINT, LOOP_RING_RADIUS)],
   },
   {
     title: 'Loop a bank',
     description: 'Hold the loop button until it turns light green. Empty sections are skipped.',
     hasCells: false,
     shapes: createLoopShapes('bank', 'Bank'),
-    touches: [createTouch('hold', LOOP_POINT)],
+    touches: [createButtonTouch('hold', LOOP_POINT, LOOP_RING_RADIUS)],
   },
   {
     title: 'Copy, paste or clear',

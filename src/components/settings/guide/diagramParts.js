@@ -1,12 +1,17 @@
 import Headphones from 'lucide-react-native/icons/headphones';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { TRACK_ICONS } from '../../../constants/icons';
 import { palette, radii, trackColors } from '../../../constants/tokens';
 import { getPitchColor } from '../../../music/noteColors';
 import { SCALE_SEMITONES } from '../../../music/pitch';
-import { TRACK_ICONS } from '../../../constants/icons';
 import { setColorAlpha } from '../../../utils/color';
 import { DIAGRAM_ROW_COUNT, DIAGRAM_STEP_COUNT } from './diagramGeometry';
 
 export const createTouch = (kind, at) => ({ kind, at });
+
+/** Returns a touch that rings a button and leaves its icon in view. */
+export const createButtonTouch = (kind, at, radius = 14) => ({ kind, at, radius, hasDot: false });
+
 export const createDrag = (at, to) => ({ kind: 'drag', at, to });
 
 /** Returns a note in the color that its row has in C major. */
@@ -28,8 +33,9 @@ export function createPanelShapes(frame, color) {
 
 export const CONTROL_COLUMN_SHAPES = [
   ...createPanelShapes({ at: [0, 0], width: 2, height: DIAGRAM_ROW_COUNT }, trackColors.melody),
-  { at: [0, 3.4], width: 2, icon: TRACK_ICONS.melody, contentColor: trackColors.melody },
-  { at: [0, 0.9], width: 2, icon: Headphones, contentColor: palette.text },
+  { at: [0, 3.6], width: 2, icon: TRACK_ICONS.melody, contentColor: trackColors.melody },
+  { at: [0, 2], width: 2, icon: Volume2, contentColor: palette.textSecondary },
+  { at: [0, 0.4], width: 2, icon: Headphones, contentColor: palette.textSecondary },
 ];
 
 export const RULER_SHAPES = [

@@ -34,8 +34,8 @@ export const PAINTING_GESTURES = [
     touches: [createDrag([1, 2], [5, 2])],
   },
   {
-    title: 'Change its length',
-    description: 'Start on a note and drag sideways.',
+    title: 'Stretch a note',
+    description: 'Start on a note and drag sideways to make it longer or shorter.',
     shapes: [
       createNoteShape([0, 3], { width: 6, style: FADED_STYLE }),
       createNoteShape([0, 3], { width: 3 }),

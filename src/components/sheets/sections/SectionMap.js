@@ -6,7 +6,7 @@ import { useEditor, usePlayback } from '../../../contexts/stores';
 import { getBankLabel, getSectionAddress, getSectionId } from '../../../music/sections';
 import { createRange } from '../../../utils/math';
 import AppText from '../../AppText';
-import { BANK_LABEL_WIDTH } from './mapLayout';
+import { BANK_LABEL_WIDTH, TILE_PADDING } from './mapLayout';
 import SectionMenu from './SectionMenu';
 import SectionTile from './SectionTile';
 
@@ -24,7 +24,10 @@ function AxisLabel({ isCurrent, style, children }) {
   );
 }
 
-/** The 64 sections, one row a bank, in the sizes of `layout`. Holding a tile opens its menu. */
+/**
+ * The 64 sections, one row a bank, in the sizes of `layout`. Holding a tile opens its menu, and
+ * while that is open a tap on any tile closes it.
+ */
 export default function SectionMap({ layout, hasCopiedSection, onSelect, onAction }) {
   const editedAddress = getSectionAddress(useEditor((state) => state.sectionId));
   const playTouchTick = usePlayback((state) => state.playTouchTick);
@@ -40,6 +43,8 @@ export default function SectionMap({ layout, hasCopiedSection, onSelect, onActio
     [playTouchTick]
   );
 
+  const closeMenu = useCallback(() => setMenuSectionId(null), []);
+
   const renderBank = (bank) => (
     <View key={bank} style={[styles.row, { height: layout.tileHeight }]}>
       <AxisLabel isCurrent={bank === editedAddress.bank} style={styles.bankLabel}>
@@ -53,7 +58,7 @@ export default function SectionMap({ layout, hasCopiedSection, onSelect, onActio
             sectionId={sectionId}
             hasCopiedSection={hasCopiedSection}
             hasMenu={sectionId === menuSectionId}
-            onSelect={onSelect}
+            onSelect={menuSectionId === null ? onSelect : closeMenu}
             onOpenMenu={openMenu}
             onAction={onAction}
           />
@@ -88,7 +93,7 @@ export default function SectionMap({ layout, hasCopiedSection, onSelect, onActio
             layout={layout}
             hasCopiedSection={hasCopiedSection}
             onAction={onAction}
-            onClose={() => setMenuSectionId(null)}
+            onClose={closeMenu}
           />
         )}
       </View>
@@ -97,11 +102,12 @@ export default function SectionMap({ layout, hasCopiedSection, onSelect, onActio
 }
 
 const styles = StyleSheet.create({
-  map: { alignSelf: 'center', gap: 2 },
+  // The bank labels hang in the sheet's padding, so the tiles line up with the other controls.
+  map: { marginLeft: -BANK_LABEL_WIDTH - TILE_PADDING, gap: 2 },
   row: { flexDirection: 'row' },
   cell: { flex: 1 },
   indexLabels: { paddingLeft: BANK_LABEL_WIDTH },
   axisLabel: { fontSize: 11.5, textAlign: 'center' },
   currentAxisLabel: { fontFamily: fontFamilies.bold },
-  bankLabel: { width: BANK_LABEL_WIDTH, alignSelf: 'center' },
+  bankLabel: { width: BANK_LABEL_WIDTH, alignSelf: 'center', paddingLeft: 3 },
 });

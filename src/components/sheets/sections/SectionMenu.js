@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '../../../constants/tokens';
 import { useEditor } from '../../../contexts/stores';
 import { useAndroidBackButton } from '../../../hooks/useAndroidBackButton';
@@ -10,51 +10,47 @@ import { isActionAvailable, SECTION_ACTIONS } from './useSectionActions';
 
 const MENU_SIZE = { width: 228, height: 68 };
 
-/** Copy, Paste and Clear, floating beside the tile that was held. It covers the map. */
+/** Copy, Paste and Clear, floating beside the tile that was held. */
 export default function SectionMenu({ sectionId, layout, hasCopiedSection, onAction, onClose }) {
   const hasNotes = useEditor(({ jam }) => jam && getSection(jam, sectionId).notes.length > 0);
   useAndroidBackButton(onClose);
 
   return (
-    <View style={styles.overlay}>
-      <Pressable role="button" aria-label="Close menu" onPress={onClose} style={styles.overlay} />
-      <View
-        role="menu"
-        aria-label={`Section ${getSectionLabel(sectionId)}`}
-        style={[styles.frame, getMenuPosition(layout, sectionId, MENU_SIZE)]}
-      >
-        <View style={styles.menu}>
-          {SECTION_ACTIONS.map(({ name, label, icon: Icon }) => (
-            <PressableScale
-              key={name}
-              role="menuitem"
-              label={label}
-              disabled={!isActionAvailable(name, { hasNotes, hasCopiedSection })}
-              onPress={() => {
-                onClose();
-                onAction(name, sectionId);
-              }}
-              style={styles.item}
+    <View
+      role="menu"
+      aria-label={`Section ${getSectionLabel(sectionId)}`}
+      style={[styles.frame, getMenuPosition(layout, sectionId, MENU_SIZE)]}
+    >
+      <View style={styles.menu}>
+        {SECTION_ACTIONS.map(({ name, label, icon: Icon }) => (
+          <PressableScale
+            key={name}
+            role="menuitem"
+            label={label}
+            disabled={!isActionAvailable(name, { hasNotes, hasCopiedSection })}
+            onPress={() => {
+              onClose();
+              onAction(name, sectionId);
+            }}
+            style={styles.item}
+          >
+            <Icon size={19} color={palette.textOnBright} />
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={1.4}
+              color={palette.textOnBright}
+              style={styles.label}
             >
-              <Icon size={19} color={palette.textOnBright} />
-              <AppText
-                variant="label"
-                maxFontSizeMultiplier={1.4}
-                color={palette.textOnBright}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-            </PressableScale>
-          ))}
-        </View>
+              {label}
+            </AppText>
+          </PressableScale>
+        ))}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0 },
   frame: { position: 'absolute', ...MENU_SIZE, padding: space.xs },
   menu: {
     flex: 1,

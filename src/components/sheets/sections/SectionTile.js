@@ -2,10 +2,12 @@ import Play from 'lucide-react-native/icons/play';
 import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { HOLD_DURATION_MS } from '../../../constants/gestures';
 import { palette, radii, trackColors } from '../../../constants/tokens';
 import { useEditor, usePlayback } from '../../../contexts/stores';
 import { getSection, getSectionLabel, isSectionFilled } from '../../../music/sections';
 import { setColorAlpha } from '../../../utils/color';
+import { TILE_PADDING } from './mapLayout';
 import { getSectionSketch, SKETCH_STROKE_WIDTH, SKETCH_VIEW_BOX } from './sectionSketch';
 import { isActionAvailable, SECTION_ACTIONS } from './useSectionActions';
 
@@ -59,6 +61,7 @@ function SectionTile({ sectionId, hasCopiedSection, hasMenu, onSelect, onOpenMen
       accessibilityActions={actions.map((action) => ({ name: action.name, label: action.label }))}
       onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName, sectionId)}
       onPress={() => onSelect(sectionId)}
+      delayLongPress={HOLD_DURATION_MS}
       onLongPress={() => onOpenMenu(sectionId)}
       style={({ pressed }) => [styles.target, pressed && styles.pressedTarget]}
     >
@@ -85,7 +88,7 @@ function SectionTile({ sectionId, hasCopiedSection, hasMenu, onSelect, onOpenMen
 export default memo(SectionTile);
 
 const styles = StyleSheet.create({
-  target: { flex: 1, padding: 2 },
+  target: { flex: 1, padding: TILE_PADDING },
   pressedTarget: { transform: [{ scale: 0.9 }] },
   tile: {
     flex: 1,
