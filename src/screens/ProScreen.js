@@ -9,9 +9,9 @@ import UnlockedActions from '../components/pro/UnlockedActions';
 import { space } from '../constants/tokens';
 import { usePro, useProStore } from '../contexts/stores';
 import { useDeviceLayout } from '../hooks/useDeviceLayout';
-import { clampNumber } from '../utils/math';
 
 const MAX_WIDTHS = { oneColumn: 560, twoColumns: 980 };
+const MIN_PICTURE_HEIGHTS = { phone: 64, rotatedPhone: 140, tablet: 240 };
 /** With larger text a fixed footer would cover most of a phone's screen. */
 const MAX_FOOTER_FONT_SCALE = 1.3;
 
@@ -20,7 +20,7 @@ export default function ProScreen({ navigation, route }) {
   const proStore = useProStore();
   const isPro = usePro((state) => state.isPro);
   const isFocused = useIsFocused();
-  const { height, fontScale, isLandscape, isTablet } = useDeviceLayout();
+  const { fontScale, isLandscape, isTablet } = useDeviceLayout();
   const nextRoute = route.params?.nextRoute;
 
   useEffect(() => {
@@ -35,8 +35,8 @@ export default function ProScreen({ navigation, route }) {
   }, [isPro, isFocused, nextRoute, navigation]);
 
   const actions = isPro ? <UnlockedActions /> : <PurchaseActions />;
+  const phoneLayout = isLandscape ? 'rotatedPhone' : 'phone';
   const hasFooter = !isLandscape && !isTablet && fontScale <= MAX_FOOTER_FONT_SCALE;
-  const pictureHeight = clampNumber(height * (isTablet ? 0.26 : 0.15), 72, 260);
 
   return (
     <PageScreen
@@ -44,9 +44,15 @@ export default function ProScreen({ navigation, route }) {
       footer={hasFooter ? actions : null}
       maxWidth={isLandscape ? MAX_WIDTHS.twoColumns : MAX_WIDTHS.oneColumn}
     >
-      <View style={[styles.content, isTablet && styles.centered, isLandscape && styles.columns]}>
-        <View style={isLandscape && styles.column}>
-          <ProHero pictureHeight={pictureHeight} />
+      <View
+        style={[
+          styles.content,
+          isTablet ? styles.centered : styles.filling,
+          isLandscape && styles.columns,
+        ]}
+      >
+        <View style={isLandscape ? styles.column : styles.filling}>
+          <ProHero minPictureHeight={MIN_PICTURE_HEIGHTS[isTablet ? 'tablet' : phoneLayout]} />
         </View>
         <View style={[styles.details, isLandscape && styles.column]}>
           <BenefitList isUnlocked={isPro} />
@@ -59,8 +65,9 @@ export default function ProScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { gap: space.screen },
+  filling: { flexGrow: 1 },
   centered: { marginVertical: 'auto', paddingBottom: space.xl * 2 },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
   column: { flex: 1 },
   details: { gap: space.screen },
 });

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
-import { StyleSheet, View } from 'react-native';
-import { palette, space } from '../../constants/tokens';
 import { useExporter, usePlayback, usePro } from '../../contexts/stores';
 import {
   estimateAudioByteCount,
   getExportedTracks,
   getFilledTracks,
 } from '../../services/export/exportRequest';
-import AppText from '../AppText';
 import PillButton from '../PillButton';
+import CaptionedAction from './CaptionedAction';
 import { formatByteCount } from './exportText';
 import { FORMAT_OPTIONS } from './formatOptions';
 
@@ -42,7 +40,10 @@ export default function ExportButton({ request }) {
   }
 
   return (
-    <View style={styles.container}>
+    <CaptionedAction
+      caption={isEmpty ? describeEmptyExport(request) : describeFile(request)}
+      isWarning={isEmpty}
+    >
       {isPro ? (
         <PillButton
           icon={Share}
@@ -57,19 +58,6 @@ export default function ExportButton({ request }) {
           onPress={() => navigation.navigate('Pro', { nextRoute: 'Export' })}
         />
       )}
-      <AppText
-        variant="caption"
-        color={isEmpty ? palette.gold : palette.textSecondary}
-        maxFontSizeMultiplier={1.5}
-        style={styles.caption}
-      >
-        {isEmpty ? describeEmptyExport(request) : describeFile(request)}
-      </AppText>
-    </View>
+    </CaptionedAction>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { gap: space.sm },
-  caption: { textAlign: 'center' },
-});

@@ -2,9 +2,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { palette } from '../../constants/tokens';
 import NoticeRow from '../NoticeRow';
-import PageScreen from '../PageScreen';
 import SwitchRow from '../SwitchRow';
 import ExportButton from './ExportButton';
+import ExportPage from './ExportPage';
 import { describeSilentTracks } from './exportText';
 import FormatPicker from './FormatPicker';
 import LengthCard from './LengthCard';
@@ -15,12 +15,8 @@ export default function ExportOptionsPage({ options, sectionId }) {
   const { request, updateOptions } = options;
   const silentTracksText = describeSilentTracks(request);
 
-  return (
-    <PageScreen
-      title="Export"
-      subtitle={request.jam.name}
-      footer={<ExportButton request={request} />}
-    >
+  const formatControls = (
+    <>
       <OutcomeNotice />
       <FormatPicker value={request.format} onChange={(format) => updateOptions({ format })} />
       {silentTracksText !== '' && (
@@ -28,9 +24,13 @@ export default function ExportOptionsPage({ options, sectionId }) {
           icon={VolumeX}
           color={palette.gold}
           title="Silent lanes are left out"
-          message={`${silentTracksText} Stems always have every lane.`}
+          message={`${silentTracksText} Stems keep every lane.`}
         />
       )}
+    </>
+  );
+  const lengthControls = (
+    <>
       <LengthCard options={options} sectionId={sectionId} />
       {request.format !== 'midi' && (
         <SwitchRow
@@ -45,6 +45,15 @@ export default function ExportOptionsPage({ options, sectionId }) {
           onValueChange={(isSeamless) => updateOptions({ isSeamless })}
         />
       )}
-    </PageScreen>
+    </>
+  );
+
+  return (
+    <ExportPage
+      jamName={request.jam.name}
+      primary={formatControls}
+      secondary={lengthControls}
+      action={<ExportButton request={request} />}
+    />
   );
 }

@@ -1,25 +1,24 @@
 import Ruler from 'lucide-react-native/icons/ruler';
-import { StyleSheet } from 'react-native';
 import { palette } from '../../constants/tokens';
 import { useExporter } from '../../contexts/stores';
 import { formatCount } from '../../utils/text';
-import AppText from '../AppText';
 import OptionRow from '../OptionRow';
-import PageScreen from '../PageScreen';
+import CancelButton from './CancelButton';
+import ExportPage from './ExportPage';
 import { describeLength } from './exportText';
 import { FORMAT_OPTIONS } from './formatOptions';
 import ProgressCard from './ProgressCard';
+import ResultActions from './ResultActions';
 import ResultCard from './ResultCard';
 
-/** A running or finished export, above a summary of what was chosen. */
+/** A running or finished export, with a summary of what was chosen. */
 export default function ExportStatusPage({ request, rangeLabel }) {
   const isDone = useExporter((state) => state.status === 'done');
   const { icon, color, title, description } = FORMAT_OPTIONS[request.format];
   const isLoop = request.isSeamless && request.format !== 'midi';
 
-  return (
-    <PageScreen title="Export" subtitle={request.jam.name}>
-      {isDone ? <ResultCard /> : <ProgressCard />}
+  const summary = (
+    <>
       <OptionRow icon={icon} iconColor={color} title={title} description={description} />
       <OptionRow
         icon={Ruler}
@@ -27,15 +26,15 @@ export default function ExportStatusPage({ request, rangeLabel }) {
         title={`${formatCount(request.barCount, 'bar')}${isLoop ? ', seamless loop' : ''}`}
         description={describeLength(rangeLabel, request)}
       />
-      {!isDone && (
-        <AppText variant="caption" color={palette.textSecondary} style={styles.hint}>
-          Keep Tonetile open until the export finishes.
-        </AppText>
-      )}
-    </PageScreen>
+    </>
+  );
+
+  return (
+    <ExportPage
+      jamName={request.jam.name}
+      primary={isDone ? <ResultCard /> : <ProgressCard />}
+      secondary={summary}
+      action={isDone ? <ResultActions /> : <CancelButton />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  hint: { textAlign: 'center' },
-});

@@ -62,7 +62,7 @@ export default function LengthCard({ options, sectionId }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: 10 },
+  card: { gap: 12, padding: 10 },
   barsRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,18 +6,15 @@ import { useExporter } from '../../contexts/stores';
 import { formatPercent } from '../../utils/text';
 import AppText from '../AppText';
 import Card from '../Card';
-import PillButton from '../PillButton';
 import ProgressBar from '../ProgressBar';
 import ExportWaveforms from './ExportWaveforms';
 import { FORMAT_OPTIONS } from './formatOptions';
 
-/** A running export: its waveforms, its progress and Cancel. */
+/** A running export: its waveforms and its progress. */
 export default function ProgressCard() {
   const { screenReader } = useServices();
   const format = useExporter((state) => state.format);
   const progress = useExporter((state) => state.progress);
-  const isCancelling = useExporter((state) => state.status === 'cancelling');
-  const cancel = useExporter((state) => state.cancel);
   const { progressLabel } = FORMAT_OPTIONS[format];
 
   useEffect(() => {
@@ -38,19 +35,12 @@ export default function ProgressCard() {
         </View>
         <ProgressBar label={progressLabel} progress={progress} />
       </View>
-      <PillButton
-        variant="secondary"
-        isCompact
-        label={isCancelling ? 'Cancelling…' : 'Cancel'}
-        isBusy={isCancelling}
-        onPress={cancel}
-      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14 },
+  card: { gap: space.md },
   progress: { gap: space.sm },
   labels: { flexDirection: 'row', gap: space.sm },
   title: { flex: 1 },

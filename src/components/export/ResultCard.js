@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Share from 'lucide-react-native/icons/share';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../../constants/tokens';
@@ -8,17 +7,16 @@ import { useExporter } from '../../contexts/stores';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconBadge from '../IconBadge';
-import PillButton from '../PillButton';
 import { formatByteCount } from './exportText';
 import ExportWaveforms from './ExportWaveforms';
 import { FORMAT_OPTIONS } from './formatOptions';
 
 const SHARE_FAILURE_MESSAGE = 'The share sheet didn’t open. Your file is safe, so try again.';
 
-/** A finished export: its waveforms, its file, and the way to share it again. */
+/** A finished export: its waveforms and its file. */
 export default function ResultCard() {
   const { screenReader } = useServices();
-  const { format, file, hasShareFailed, shareFile, reset } = useExporter((state) => state);
+  const { format, file, hasShareFailed } = useExporter((state) => state);
   const { doneLabel } = FORMAT_OPTIONS[format];
 
   useEffect(() => {
@@ -44,30 +42,12 @@ export default function ResultCard() {
           {SHARE_FAILURE_MESSAGE}
         </AppText>
       )}
-      <View style={styles.actions}>
-        <PillButton
-          isCompact
-          icon={Share}
-          label="Share again"
-          onPress={shareFile}
-          style={styles.action}
-        />
-        <PillButton
-          isCompact
-          variant="secondary"
-          label="New export"
-          onPress={reset}
-          style={styles.action}
-        />
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14 },
+  card: { gap: space.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   text: { flex: 1, gap: 3 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1, paddingHorizontal: 14 },
 });

@@ -6,7 +6,7 @@ import { WAVEFORM_BAR_COUNT } from '../../services/export/createProgressMeter';
 import { createRange } from '../../utils/math';
 
 const BAR_WIDTH_FRACTION = 0.58;
-const MAX_BAR_WIDTH = 5;
+const MAX_BAR_WIDTH = 6;
 /** Levels are scaled to the loudest bar, or to this RMS (−60 dBFS) so that silence stays flat. */
 const MIN_FULL_SCALE_LEVEL = 0.001;
 /** A round cap needs a line of nonzero length. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '../../constants/tokens';
 import { useEditor } from '../../contexts/stores';
 import { EXAMPLES } from '../../music/examples';
-import { createGlow, setColorAlpha } from '../../utils/color';
+import { setColorAlpha } from '../../utils/color';
 import AppText from '../AppText';
 import SectionThumbnail from '../SectionThumbnail';
 
@@ -26,11 +26,11 @@ function selectPicture(openJam) {
   return { jam, section: findFullestSection(jam) };
 }
 
-/** The gradient card of the Pro screen, with a picture of the open jam. */
-export default function ProHero({ pictureHeight }) {
+/** The gradient card of the Pro screen. Its picture of the open jam takes any spare height. */
+export default function ProHero({ minPictureHeight }) {
   const openJam = useEditor((state) => state.jam);
   const picture = useMemo(() => selectPicture(openJam), [openJam]);
-  const [pictureWidth, setPictureWidth] = useState(0);
+  const [{ width, height }, setPictureLayout] = useState({ width: 0, height: 0 });
 
   return (
     <View style={styles.glow}>
@@ -42,10 +42,12 @@ export default function ProHero({ pictureHeight }) {
       >
         <View style={styles.frame}>
           <View
-            style={[styles.picture, { height: pictureHeight }]}
-            onLayout={(event) => setPictureWidth(event.nativeEvent.layout.width)}
+            style={[styles.pictureArea, { minHeight: minPictureHeight }]}
+            onLayout={(event) => setPictureLayout(event.nativeEvent.layout)}
           >
-            <SectionThumbnail {...picture} width={pictureWidth} height={pictureHeight} />
+            <View style={StyleSheet.absoluteFill}>
+              <SectionThumbnail {...picture} width={width} height={height} />
+            </View>
           </View>
         </View>
         <View style={styles.text}>
@@ -67,14 +69,19 @@ export default function ProHero({ pictureHeight }) {
 }
 
 const styles = StyleSheet.create({
-  glow: { borderRadius: radii.sheet, boxShadow: createGlow(palette.primary, 36) },
-  card: { gap: space.md, padding: space.screen, borderRadius: radii.sheet },
+  glow: {
+    flexGrow: 1,
+    borderRadius: radii.sheet,
+    boxShadow: `0 16px 28px ${setColorAlpha(palette.primary, 0.35)}`,
+  },
+  card: { flexGrow: 1, gap: space.md, padding: space.screen, borderRadius: radii.sheet },
   frame: {
+    flexGrow: 1,
     padding: 12,
     borderRadius: radii.card,
     backgroundColor: setColorAlpha(palette.background, 0.9),
   },
-  picture: { overflow: 'hidden' },
+  pictureArea: { flexGrow: 1 },
   text: { gap: space.xs },
   title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
   badge: {

@@ -17,7 +17,7 @@ export const BILLING_TOASTS = {
   unlocked: {
     type: 'success',
     title: 'Pro is unlocked',
-    message: 'Audio, stems and MIDI exports are yours to keep.',
+    message: 'Every export is yours to keep.',
   },
   withdrawn: {
     type: 'info',
