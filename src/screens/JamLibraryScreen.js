@@ -18,7 +18,7 @@ const NO_SUMMARIES = [];
 export default function JamLibraryScreen() {
   const loadSummaries = useJamLibrary((state) => state.loadSummaries);
   const summaries = useJamLibrary((state) =>
-    state.status === 'loading' ? NO_SUMMARIES : state.summaries
+    state.status === 'ready' ? state.summaries : NO_SUMMARIES
   );
   const isEmpty = useJamLibrary(
     (state) => state.status === 'ready' && state.summaries.length === 0

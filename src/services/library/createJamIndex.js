@@ -49,8 +49,10 @@ export function createJamIndex({ fileStore, onChange }) {
     savedSummaries = (await document.read()) ?? [];
     // What this session has recorded is newer than the stored index.
     setSummaries(summaries.reduce(insertSummary, savedSummaries));
+    return savedSummaries.length > 0;
   }
 
+  /** Resolves to true if a stored index with entries was found. */
   function load() {
     loadPromise ??= readStoredSummaries();
     return loadPromise;

@@ -27,7 +27,7 @@ export function createLibraryStore({
   showToast,
 }) {
   const store = createStore(() => ({
-    /** 'loading', 'ready', or 'failed' if the jam files could not be listed. */
+    /** 'loading', 'ready', or 'failed' if there is no index and the files cannot be listed. */
     status: 'loading',
     summaries: [],
     isSaveFailing: false,
@@ -69,8 +69,8 @@ export function createLibraryStore({
 
   async function verifyIndex() {
     try {
-      await collection.loadIndex();
-      store.setState({ status: collection.getSummaries().length > 0 ? 'ready' : 'loading' });
+      const hasStoredIndex = await collection.loadIndex();
+      store.setState({ status: hasStoredIndex ? 'ready' : 'loading' });
       const jamIds = await collection.listUnverifiedIds();
       if (jamIds.length > MAX_BACKGROUND_READ_COUNT) {
         store.setState({ status: 'loading' });
@@ -81,8 +81,9 @@ export function createLibraryStore({
       collection.scheduleIndexSave();
       store.setState({ status: 'ready' });
     } catch {
+      // A list that is shown from the stored index stays. The next call compares it again.
       verification = null;
-      store.setState({ status: 'failed' });
+      store.setState(({ status }) => ({ status: status === 'ready' ? status : 'failed' }));
     }
   }
 

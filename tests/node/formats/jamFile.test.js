@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { SCHEMA_VERSION } from '../../../src/constants/music';
 import { decodeJamFile, encodeJamFile, MAX_JAM_BYTE_COUNT } from '../../../src/formats/jamFile';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { generateJam } from '../../../bench/generateJams';
 import { MAX_JAM_BYTE_COUNT, parseJam, serializeJam } from '../../../src/formats/jamFormat';
 import { packJam, unpackJam, unpackJamPreview } from '../../../src/formats/packedJam';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFakeFileStore } from '../../../dev/fileStore.fake';
 import { getNoteSteps, launchLibrary } from '../../support/libraryStores';
 
