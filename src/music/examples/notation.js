@@ -2,7 +2,7 @@ import { ROW_COUNTS, TRACKS } from '../../constants/music';
 import { getSoundNames } from '../../constants/sounds';
 import { createJam, updateJam, updateTrack } from '../jam';
 import { addNote, createNote } from '../notes';
-import { getSectionId, updateSection } from '../sections';
+import { updateSection } from '../sections';
 
 /*
  * The notation of the examples. A pattern is a string with one character per step; spaces and bar
@@ -18,11 +18,11 @@ import { getSectionId, updateSection } from '../sections';
  *   chords         its row, which in the Scale interval mode is also its numeral
  *   rhythm         x, in a pattern that is keyed by a name from DRUM_ROWS
  *
- * A pattern that is shorter than its section repeats.
+ * A pattern that is shorter than its section repeats. An array of patterns plays them together.
  */
 
 const DRUM_ROWS = ['kick', 'snare', 'clap', 'closedHat', 'openHat', 'lowTom', 'highTom', 'cymbal'];
-const NOTE_TOKEN = /\.|(!?)([0-9a-fx])(-*)|(.)/g;
+const NOTE_TOKEN = /\.|(!?)([1-9a-fx])(-*)|(.)/g;
 const ROW_RADIX = 16;
 
 const EXAMPLE_JAM_ID = '00000000-0000-4000-8000-000000000000';
@@ -72,7 +72,9 @@ function parsePart(partName, pattern, stepCount) {
 
 function addParts(jam, section, parts) {
   return Object.entries(parts)
-    .flatMap(([partName, pattern]) => parsePart(partName, pattern, section.lengthSteps))
+    .flatMap(([partName, patterns]) =>
+      [patterns].flat().flatMap((pattern) => parsePart(partName, pattern, section.lengthSteps))
+    )
     .map((fields) => createNote(jam, fields))
     .reduce(addNote, section);
 }
@@ -94,7 +96,7 @@ function applyTrackSettings(jam, track, { sound, volume, ...effects }) {
  *
  * - `settings` holds top-level jam fields, such as bpm and gridLength.
  * - `tracks[track]` is { sound, volume } and any effect amounts. `sound` is an on-screen name.
- * - `sections` fills bank A in order. Each one maps part names to patterns.
+ * - `sections` are A1, A2 and so on. Each one maps part names to patterns.
  */
 export function createJamFromScore({ name, settings, tracks, sections }) {
   const blankJam = createJam({ id: EXAMPLE_JAM_ID, name, createdAt: EXAMPLE_CREATED_AT });
@@ -102,8 +104,7 @@ export function createJamFromScore({ name, settings, tracks, sections }) {
   for (const track of TRACKS) {
     jam = applyTrackSettings(jam, track, tracks[track]);
   }
-  for (const [index, parts] of sections.entries()) {
-    const sectionId = getSectionId({ bank: 0, index });
+  for (const [sectionId, parts] of sections.entries()) {
     jam = updateSection(jam, sectionId, (section) => addParts(jam, section, parts));
   }
   return jam;

@@ -33,8 +33,8 @@ export const FIRST_LIGHT = {
   settings: { bpm: 108, keyRoot: 0, scale: 'major', gridLength: 32 },
   tracks: {
     melody: { sound: 'Electric piano', volume: 0.85, reverbDelay: 0.3 },
-    chords: { sound: 'Warm pad', volume: 0.72, reverbDelay: 0.2 },
-    bass: { sound: 'Round bass', volume: 0.8 },
+    chords: { sound: 'Warm pad', volume: 0.76, reverbDelay: 0.2 },
+    bass: { sound: 'Round bass', volume: 0.86 },
     rhythm: { sound: 'Studio', volume: 0.8, compDist: 0.15 },
   },
   sections: [
