@@ -3,6 +3,9 @@ import { updateCrc32 } from './wordCrc32';
 
 const COMPRESSION_STORED = 0;
 
+/** Info-ZIP reads the names of an MS-DOS archive, the default, as code page 437 instead of UTF-8. */
+const UNIX_FILE_ATTRIBUTES = { os: 3, attrs: 0o100644 << 16 };
+
 /**
  * Returns an incremental encoder of an uncompressed zip of 16-bit stereo WAV files, dated
  * `modifiedAt`. Call startEntry, appendBytes and endEntry for each file, then endArchive. Each call
@@ -22,7 +25,14 @@ export function createWavZipEncoder(modifiedAt) {
 
   return {
     startEntry(filename) {
-      entry = { filename, mtime: modifiedAt, compression: COMPRESSION_STORED, size: 0, crc: 0 };
+      entry = {
+        ...UNIX_FILE_ATTRIBUTES,
+        filename,
+        mtime: modifiedAt,
+        compression: COMPRESSION_STORED,
+        size: 0,
+        crc: 0,
+      };
       zip.add(entry);
       return takeChunks();
     },

@@ -3,10 +3,10 @@ import { TRACKS } from '../../constants/music';
 import { encodeWavFrames, encodeWavHeader } from '../../formats/wavFile';
 import { createWavZipEncoder } from '../../formats/wavZip';
 import { getSafeFileName } from '../../utils/fileNames';
+import { createPacer } from './createPacer';
 import { createProgressMeter } from './createProgressMeter';
 
 const CHUNK_FRAME_COUNT = 16384;
-const MAX_BUSY_DURATION_MS = 25;
 
 /**
  * Returns an `onSlice` for the audio engine that streams `fileCount` WAV files to `output`,
@@ -15,16 +15,9 @@ const MAX_BUSY_DURATION_MS = 25;
  */
 function createSliceHandler(output, fileCount, { clock, signal, onProgress }) {
   const meter = createProgressMeter(fileCount);
+  const yieldWhenDue = createPacer({ clock, signal });
+  const reportProgress = () => onProgress(meter.getSnapshot());
   let fileIndex = 0;
-  let lastYieldMs = clock.getMonotonicMs();
-
-  async function yieldWhenDue() {
-    if (clock.getMonotonicMs() - lastYieldMs >= MAX_BUSY_DURATION_MS) {
-      onProgress(meter.getSnapshot());
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      lastYieldMs = clock.getMonotonicMs();
-    }
-  }
 
   return async function handleSlice({ track, channels, startFrame, totalFrameCount, sampleRate }) {
     const sliceFrameCount = channels[0].length;
@@ -33,10 +26,7 @@ function createSliceHandler(output, fileCount, { clock, signal, onProgress }) {
       await output.write(encodeWavHeader({ frameCount: totalFrameCount, sampleRate }));
     }
     for (let offset = 0; offset < sliceFrameCount; offset += CHUNK_FRAME_COUNT) {
-      await yieldWhenDue();
-      if (signal.aborted) {
-        throw new Error(`The export was aborted at frame ${startFrame + offset}`);
-      }
+      await yieldWhenDue(reportProgress);
       const [left, right] = channels.map((samples) =>
         samples.subarray(offset, offset + CHUNK_FRAME_COUNT)
       );
@@ -47,7 +37,7 @@ function createSliceHandler(output, fileCount, { clock, signal, onProgress }) {
       await output.endFile();
       fileIndex += 1;
     }
-    onProgress(meter.getSnapshot());
+    reportProgress();
   };
 }
 
