@@ -1,22 +1,17 @@
+import { createUrlRelay } from '../src/services/sharing/createUrlRelay';
+
 /** Delivers URLs on request: `setInitialUrl` before launch, `openUrl` while running. */
 export function createFakeLinking() {
-  const listeners = new Set();
+  const { relayUrl, subscribeToUrls } = createUrlRelay();
   let initialUrl = null;
 
   return {
     getInitialUrl: async () => initialUrl,
-
-    subscribeToUrls(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToUrls,
+    openUrl: relayUrl,
 
     setInitialUrl(url) {
       initialUrl = url;
-    },
-
-    openUrl(url) {
-      listeners.forEach((listener) => listener(url));
     },
   };
 }

@@ -81,9 +81,13 @@ function readSequence(bytes) {
 export function importMidiFile(bytes, { fileName = '' } = {}) {
   const sequence = readSequence(bytes);
   const { bpm, fileBpm, tempoCount } = findTempo(sequence.events, getLastNoteEndTick(sequence));
-  const quantized = quantizeParts(sequence, getTicksPerStep(sequence, fileBpm));
-
   const hasExportSignature = findEvent(sequence, 'text')?.text === EXPORT_SIGNATURE;
+  const quantized = quantizeParts(sequence, {
+    ticksPerStep: getTicksPerStep(sequence, fileBpm),
+    // Arrangements often start with an empty setup bar, which would open as a blank grid.
+    keepsOpeningRest: hasExportSignature || sequence.parts.length === 1,
+  });
+
   const exportedLanes = hasExportSignature ? assignLanesByName(quantized.parts) : null;
   const isOwnExport = exportedLanes !== null;
   const partsByLane = exportedLanes ?? assignLanes(quantized.parts);

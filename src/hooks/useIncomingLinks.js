@@ -11,15 +11,22 @@ export function useIncomingLinks(navigationRef, isNavigationReady) {
       return undefined;
     }
     let isSubscribed = true;
+    let hasOpenedUrl = false;
 
     function openUrl(url) {
       const source = url && getUrlImportSource(url);
       if (source && isSubscribed) {
+        hasOpenedUrl = true;
         navigationRef.current.navigate('Import', { source });
       }
     }
 
-    linking.getInitialUrl().then(openUrl);
+    // The launch URL is the oldest, so it must not replace one that arrived after it.
+    linking.getInitialUrl().then((url) => {
+      if (!hasOpenedUrl) {
+        openUrl(url);
+      }
+    });
     const unsubscribe = linking.subscribeToUrls(openUrl);
     return () => {
       isSubscribed = false;

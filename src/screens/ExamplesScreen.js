@@ -37,7 +37,7 @@ export default function ExamplesScreen({ navigation }) {
   return (
     <PageScreen
       title="Examples"
-      subtitle="Play one, then load a copy and make it yours"
+      subtitle={`${SONGS.length} songs and ${LESSONS.length} lessons to make your own`}
       maxWidth={MAX_PAGE_WIDTH}
     >
       <GroupHeading>Songs</GroupHeading>

@@ -42,7 +42,7 @@ test("a lesson's preview says what to try", async () => {
 
   await pressControl(LESSON.name);
 
-  expect(screen.getByText('Try this')).toBeOnTheScreen();
+  expect(screen.getByText('Load it, then try this')).toBeOnTheScreen();
   expect(screen.getByText(LESSON.description)).toBeOnTheScreen();
 });
 

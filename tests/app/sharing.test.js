@@ -118,6 +118,17 @@ describe('reaching Import', () => {
     expect(getHeading(JAM.name)).toBeOnTheScreen();
   });
 
+  test('a link that arrives while the app is loading opens after it', async () => {
+    const linking = createFakeLinking();
+    linking.setInitialUrl(encodeShareLink({ ...JAM, name: 'Earlier link' }));
+    linking.openUrl(LINK);
+
+    await renderApp({ services: { linking } });
+    await advanceTime(600);
+
+    expect(getHeading(JAM.name)).toBeOnTheScreen();
+  });
+
   test('a file opens from a cold start', async () => {
     const linking = createFakeLinking();
     const filePicker = createFakeFilePicker();

@@ -18,7 +18,6 @@ export default function LessonCard({ example, jam, onPress }) {
         jam={jam}
         section={getSongOutline(jam).coverPage.section}
         height={72}
-        padding={space.sm}
         style={styles.picture}
       />
       <View style={styles.text}>
@@ -33,6 +32,6 @@ export default function LessonCard({ example, jam, onPress }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 12 },
-  picture: { width: 88, borderRadius: radii.control },
+  picture: { width: 88, padding: space.sm, borderRadius: radii.control },
   text: { flex: 1, gap: space.xs },
 });

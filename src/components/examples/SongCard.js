@@ -23,9 +23,7 @@ export default function SongCard({ example, jam, pictureHeight, onPress }) {
       />
       <View style={styles.text}>
         <AppText variant="label">{example.name}</AppText>
-        <AppText variant="caption" color={palette.live}>
-          {details}
-        </AppText>
+        <AppText variant="caption">{details}</AppText>
         <AppText variant="caption" color={palette.textSecondary}>
           {example.description}
         </AppText>

@@ -18,7 +18,7 @@ import PreviewPlayer from './PreviewPlayer';
 const TWO_COLUMN_MAX_WIDTH = 1080;
 const MIN_PICTURE_HEIGHT = 120;
 const MAX_PICTURE_HEIGHT = 380;
-const PICTURE_HEIGHT_FRACTIONS = { phone: 0.23, tablet: 0.32, landscape: 0.44 };
+const PICTURE_HEIGHT_FRACTIONS = { phone: 0.245, tablet: 0.32, landscape: 0.44 };
 
 function getPictureHeight({ height, isLandscape, isTablet }) {
   const uprightFraction = PICTURE_HEIGHT_FRACTIONS[isTablet ? 'tablet' : 'phone'];

@@ -10,7 +10,7 @@ export default function LessonTip({ description }) {
       icon={Lightbulb}
       iconColor={palette.gold}
       highlightColor={palette.gold}
-      title="Try this"
+      title="Load it, then try this"
       description={description}
     />
   );

@@ -50,12 +50,7 @@ export default function MidiSummaryCard({ jam, importSummary }) {
         />
       )}
       {leftOut.length > 0 && (
-        <SentenceGroup
-          icon={Scissors}
-          color={palette.gold}
-          title={`Left out of ${noteCountText}`}
-          sentences={leftOut}
-        />
+        <SentenceGroup icon={Scissors} color={palette.gold} title="Left out" sentences={leftOut} />
       )}
     </Card>
   );
@@ -64,6 +59,6 @@ export default function MidiSummaryCard({ jam, importSummary }) {
 const styles = StyleSheet.create({
   card: { gap: space.md, padding: 14 },
   group: { flexDirection: 'row', gap: 14 },
-  text: { flex: 1, gap: space.xs },
-  sentence: { fontSize: 13.5, lineHeight: 19 },
+  text: { flex: 1, gap: space.sm },
+  sentence: { fontSize: 13.5, lineHeight: 17 },
 });

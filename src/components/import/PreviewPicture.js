@@ -2,13 +2,25 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/tokens';
 import SectionThumbnail from '../SectionThumbnail';
+import LaneBands, { LANE_ICON_COLUMN_WIDTH } from './LaneBands';
 
 /** A section's notes on a dark ground, as wide as the parent. `children` lie over the notes. */
-export default function PreviewPicture({ jam, section, height, padding = 12, style, children }) {
+export default function PreviewPicture({
+  jam,
+  section,
+  height,
+  hasLaneBands = false,
+  style,
+  children,
+}) {
   const [width, setWidth] = useState(0);
   return (
-    <View style={[styles.picture, { padding }, style]}>
-      <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View style={[styles.picture, style]}>
+      <View
+        style={[{ height }, hasLaneBands && styles.besideLaneIcons]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {hasLaneBands && <LaneBands />}
         {width > 0 && (
           <View style={StyleSheet.absoluteFill}>
             <SectionThumbnail jam={jam} section={section} width={width} height={height} />
@@ -21,5 +33,6 @@ export default function PreviewPicture({ jam, section, height, padding = 12, sty
 }
 
 const styles = StyleSheet.create({
-  picture: { backgroundColor: palette.inset },
+  picture: { padding: 10, backgroundColor: palette.background },
+  besideLaneIcons: { marginLeft: LANE_ICON_COLUMN_WIDTH },
 });

@@ -1,3 +1,4 @@
+import Brush from 'lucide-react-native/icons/brush';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { StyleSheet, View } from 'react-native';
@@ -23,10 +24,16 @@ export default function PreviewPlayer({ jam, pictureHeight }) {
 
   return (
     <Card style={styles.card}>
-      <PreviewPicture jam={jam} section={page.section} height={pictureHeight} padding={space.md}>
+      <PreviewPicture
+        jam={jam}
+        section={page.section}
+        height={pictureHeight}
+        hasLaneBands={hasNotes}
+      >
         {isAuditioning && <PreviewPlayhead page={page} songStep={songStep} />}
         {!hasNotes && (
           <View style={styles.emptyNotice}>
+            <Brush size={28} color={palette.textSecondary} />
             <AppText color={palette.textSecondary}>No notes yet</AppText>
           </View>
         )}
@@ -61,7 +68,7 @@ export default function PreviewPlayer({ jam, pictureHeight }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  emptyNotice: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  emptyNotice: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
   transport: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: 14 },
   playButton: {
     width: 48,

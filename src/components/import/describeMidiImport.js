@@ -12,7 +12,7 @@ function describeTempo(jam, { fileBpm, tempoCount }) {
   if (fileBpm !== jam.bpm) {
     return `Tempo set to ${jam.bpm} BPM, the nearest to the file's ${fileBpm}.`;
   }
-  return tempoCount > 1 ? `One tempo, ${jam.bpm} BPM, replaces the file's ${tempoCount}.` : null;
+  return tempoCount > 1 ? `${tempoCount} tempos became one: ${jam.bpm} BPM.` : null;
 }
 
 function describeTimeSignature({ numerator, denominator }) {

@@ -31,19 +31,21 @@ function findSwing(positions) {
   return swing > 0 && fitFraction >= MIN_SWING_FIT_FRACTION ? swing : 0;
 }
 
-/** Returns the whole bars before the first note, if they are more than a section can hold. */
-function getSkippedBarCount(parts, ticksPerStep) {
+/** Returns the whole bars before the first note, unless they are kept and a section can hold them. */
+function getSkippedBarCount(parts, ticksPerStep, keepsOpeningRest) {
   const firstTick = parts.reduce((tick, { notes }) => Math.min(tick, notes[0].startTick), Infinity);
   const firstStep = Math.round(firstTick / ticksPerStep);
-  return firstStep < MAX_SECTION_STEP_COUNT ? 0 : Math.floor(firstStep / STEPS_PER_BAR);
+  return keepsOpeningRest && firstStep < MAX_SECTION_STEP_COUNT
+    ? 0
+    : Math.floor(firstStep / STEPS_PER_BAR);
 }
 
 /**
  * Rounds the sequence's notes to steps: { pitch, velocity, step, lengthSteps }. Steps follow beats,
  * not seconds, so the tempo never changes a note's length. Returns { parts, swing, endStep, counts }.
  */
-export function quantizeParts({ parts, endTick }, ticksPerStep) {
-  const silentBarCount = getSkippedBarCount(parts, ticksPerStep);
+export function quantizeParts({ parts, endTick }, { ticksPerStep, keepsOpeningRest }) {
+  const silentBarCount = getSkippedBarCount(parts, ticksPerStep, keepsOpeningRest);
   const getPosition = (tick) => tick / ticksPerStep - silentBarCount * STEPS_PER_BAR;
   const getStep = (tick) => Math.max(0, Math.round(getPosition(tick)));
   const positions = [];

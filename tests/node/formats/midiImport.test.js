@@ -203,6 +203,14 @@ describe('sections', () => {
     expect(jam.sections.map(({ lengthSteps }) => lengthSteps)).toEqual([64, 32, 16]);
   });
 
+  test("an arrangement's empty first bar is left out", () => {
+    const parts = [72, 36].map((pitch) => ({ notes: [{ pitch, step: 20 }] }));
+
+    const { jam, importSummary } = importParts(parts);
+
+    expect([getSteps(jam, 'melody'), importSummary.silentBarCount]).toEqual([[4], 1]);
+  });
+
   test('a rest of six bars keeps its length', () => {
     const { jam } = importNotes([0, 64, 176].map((step) => ({ pitch: 60, step })));
 

@@ -21,7 +21,7 @@ test('a tune that fits has nothing to report', () => {
 test('a band arrangement lists each change and omission', () => {
   expect(describeFile(createBandMidiBytes())).toEqual({
     changed: [
-      "One tempo, 104 BPM, replaces the file's 2.",
+      '2 tempos became one: 104 BPM.',
       '4 notes moved a semitone into A minor.',
       '8 chords became the nearest three-note chord.',
       '8 drum hits moved to a similar drum.',
