@@ -47,6 +47,16 @@ export default function MidiSetupScreen() {
           <GroupHeading>Devices</GroupHeading>
           <DeviceList />
           <BluetoothScan />
+          {hasEnabledPort && (
+            <PillButton
+              label="Stop all notes"
+              icon={OctagonX}
+              variant="secondary"
+              onPress={stopAllNotes}
+            />
+          )}
+        </View>
+        <View style={columnStyle}>
           <GroupHeading>Lane channels</GroupHeading>
           <LaneChannels onSelectTrack={setPickerTrack} />
           <PreferenceSwitch
@@ -56,15 +66,6 @@ export default function MidiSetupScreen() {
             title="MIDI only"
             description="Silence Tonetile’s own sounds while a device plays"
           />
-          <PillButton
-            label="Stop all notes"
-            icon={OctagonX}
-            variant="secondary"
-            disabled={!hasEnabledPort}
-            onPress={stopAllNotes}
-          />
-        </View>
-        <View style={columnStyle}>
           <GroupHeading>Clock</GroupHeading>
           <ClockSwitches />
           <GroupHeading>Surface controller</GroupHeading>

@@ -12,6 +12,10 @@ import PillButton from '../PillButton';
 import { getBluetoothNotice } from './bluetoothNotices';
 import NearbyDeviceRow from './NearbyDeviceRow';
 
+function SpinnerIcon({ color }) {
+  return <ActivityIndicator color={color} />;
+}
+
 function ScanControl({ status }) {
   const { midiPort } = useServices();
   const { startBluetoothScan, stopBluetoothScan } = useMidiStore().getState();
@@ -20,17 +24,12 @@ function ScanControl({ status }) {
   if (status === 'scanning') {
     return (
       <OptionRow
-        icon={BluetoothSearching}
+        icon={SpinnerIcon}
         iconColor={palette.midiChannel}
         highlightColor={palette.midiChannel}
         title="Looking for devices…"
         description="Put yours in pairing mode"
-        accessory={
-          <>
-            <ActivityIndicator aria-hidden color={palette.live} />
-            <IconButton icon={X} label="Stop scanning" onPress={stopBluetoothScan} />
-          </>
-        }
+        accessory={<IconButton icon={X} label="Stop scanning" onPress={stopBluetoothScan} />}
       />
     );
   }

@@ -38,7 +38,7 @@ function getDescription(isMapped, profile) {
   if (!profile) {
     return `${isMapped ? 'Connect' : 'Works with'} ${SUPPORTED_MODELS}`;
   }
-  return isMapped ? `The grid is on your ${profile.name}` : `Show the grid on your ${profile.name}`;
+  return isMapped ? `${profile.name} shows the grid` : `${profile.name} is ready`;
 }
 
 /** The switch that maps the grid onto a surface controller, and how to play the connected one. */

@@ -11,8 +11,6 @@ export const SONG_SELECT = 0xf3;
 export const TUNE_REQUEST = 0xf6;
 export const SYSEX_END = 0xf7;
 export const TIMING_CLOCK = 0xf8;
-export const START = 0xfa;
-export const STOP = 0xfc;
 export const ACTIVE_SENSING = 0xfe;
 
 export const ALL_NOTES_OFF_CONTROL = 123;

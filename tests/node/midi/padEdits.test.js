@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { createFakeLaunchpad, createFakeLinnStrument } from '../../../dev/midiControllers.fake';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/constants/gestures';
 import { ROW_COUNTS } from '../../../src/constants/music';
-import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/services/midi/controllers/createPadGestures';
 import { createTestJam } from '../../support/jams';
 import { advanceTime, startWithController } from './startMidi';
 

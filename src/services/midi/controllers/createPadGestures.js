@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../constants/gestures';
 import {
   addNote,
   createNote,
@@ -8,8 +9,6 @@ import {
   toggleAccent,
 } from '../../../music/notes';
 import { getSection, updateSection } from '../../../music/sections';
-
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Returns `section` with `note` stretched to include `step`, on either side of its start. */
 function stretchNote(section, note, step) {
