@@ -1,7 +1,6 @@
 import { defineCurve } from './curves';
 
 const RECTIFIER_CURVE = Float32Array.of(1, 0, 1);
-const ENVELOPE_CUTOFF_HZ = 20;
 const CRITICALLY_DAMPED_Q_DB = -6;
 
 /**
@@ -14,14 +13,14 @@ export function defineCompressorCurve({ threshold, ratio }) {
 
 /**
  * The native engine has no DynamicsCompressorNode, so an envelope follower drives a gain.
- * Connect the signal to each of `inputs`.
+ * A higher `envelopeCutoffHz` reacts sooner and distorts bass more. Connect the signal to each of `inputs`.
  */
-export function createCompressor(nodes, curve, channelCount = 1) {
+export function createCompressor(nodes, { curve, envelopeCutoffHz, channelCount = 1 }) {
   const amplifier = nodes.createGain(1, channelCount);
   const sidechain = nodes.createGain();
   sidechain
     .connect(nodes.createShaper(RECTIFIER_CURVE))
-    .connect(nodes.createFilter('lowpass', ENVELOPE_CUTOFF_HZ, CRITICALLY_DAMPED_Q_DB))
+    .connect(nodes.createFilter('lowpass', envelopeCutoffHz, CRITICALLY_DAMPED_Q_DB))
     .connect(nodes.createShaper(curve))
     .connect(amplifier.gain);
   return { inputs: [amplifier, sidechain], output: amplifier };

@@ -2,6 +2,7 @@ import { createCompressor, defineCompressorCurve } from './createCompressor';
 import { defineCurve } from './curves';
 
 const STEREO_CHANNEL_COUNT = 2;
+const LIMITER_ENVELOPE_CUTOFF_HZ = 20;
 const CLIPPER_KNEE = 0.7;
 const CLIPPER_CEILING = 0.97;
 
@@ -19,7 +20,11 @@ const getClipperCurve = defineCurve((level) => {
 /** Connects a limiter and a soft clipper to the destination, and returns their stereo input. */
 export function createMaster(nodes) {
   const input = nodes.createGain(1, STEREO_CHANNEL_COUNT);
-  const limiter = createCompressor(nodes, getLimiterCurve(), STEREO_CHANNEL_COUNT);
+  const limiter = createCompressor(nodes, {
+    curve: getLimiterCurve(),
+    envelopeCutoffHz: LIMITER_ENVELOPE_CUTOFF_HZ,
+    channelCount: STEREO_CHANNEL_COUNT,
+  });
   limiter.inputs.forEach((limiterInput) => input.connect(limiterInput));
   limiter.output.connect(nodes.createShaper(getClipperCurve())).connect(nodes.context.destination);
   return input;

@@ -6,7 +6,7 @@ import {
 } from '../audioFormat';
 
 /** A change is scheduled this far ahead, so that it reaches the audio thread before it is due. */
-const CHANGE_LEAD_SECONDS = 0.01;
+const CHANGE_LEAD_SECONDS = 0.005;
 const SMOOTHING_TIME_CONSTANT_SECONDS = 0.015;
 
 /** A smoothed parameter has its new value this long after the change. */

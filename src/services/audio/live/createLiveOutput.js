@@ -86,7 +86,7 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
     },
 
     /** A note is dropped while the context is not running or its sound is not loaded. */
-    playSample({ soundIndex, startTime, endTime = Infinity, isPreview = false, ...note }) {
+    playSample({ soundIndex, startTime, endTime, isPreview = false, ...note }) {
       const sound = sampleCache.getSound(note.track, soundIndex);
       if (!sound || !isRunning()) {
         return SILENT_VOICE_HANDLE;

@@ -9,7 +9,7 @@ import { getSoundingSegments, getStopFrame } from '../voices/voice';
  * at most four, spends time on sources that have not started, and copies the sample for each source.
  */
 const MAX_SOURCE_COUNT = 96;
-const MAX_COPIED_FRAME_COUNT = 3000000;
+const MAX_COPIED_FRAME_COUNT = 2000000;
 
 /** A voice takes up to five of the 64 events that a native AudioParam can hold. */
 const MAX_VOICE_COUNT_PER_ENVELOPE = 12;

@@ -10,6 +10,12 @@ import { createTimeline, createVoicePlanner } from './createVoicePlanner';
 /** The time in which the filters and envelope followers forget their input. */
 const SETTLING_SECONDS = 0.2;
 
+/**
+ * A slice and its pre-roll. It is at least twice the longest pre-roll, which therefore comes from
+ * the previous slice alone.
+ */
+const CONTEXT_FRAME_COUNT = alignToQuantum(getFrameCount(10));
+
 const MAX_NOTE_STEP_COUNT = Math.max(...GRID_LENGTHS);
 
 /** Returns how long the graph sounds after the voices of `tracks` end. */
@@ -63,6 +69,7 @@ export async function planExport({ jam, sectionIds, barCount, isSeamless, sounds
   const plan = {
     timeline,
     preRollFrameCount,
+    sliceFrameCount: CONTEXT_FRAME_COUNT - preRollFrameCount,
     settings: getMixSettings(jam, { audibleTracks: tracks }),
   };
 

@@ -1,15 +1,12 @@
-import { alignToQuantum, getFrameCount, SAMPLE_RATE } from '../audioFormat';
+import { alignToQuantum, SAMPLE_RATE } from '../audioFormat';
 import { createDryRenderer } from './createDryRenderer';
 import { createRenderQueue } from './createRenderQueue';
 import { createVoicePlanner } from './createVoicePlanner';
 import { planExport } from './planExport';
 import { renderEffects } from './renderEffects';
 
-/** Longer than any pre-roll, which therefore comes from the previous slice alone. */
-export const SLICE_FRAME_COUNT = alignToQuantum(getFrameCount(8));
-
 /** Bounds the memory of an export, whatever its length. */
-const MAX_PENDING_SLICE_COUNT = 4;
+const MAX_PENDING_SLICE_COUNT = 3;
 
 async function loadTrackSounds(sampleCache, jam, tracks) {
   const loadEntry = async (track) => [
@@ -33,7 +30,7 @@ function getSliceRange(plan, startFrame) {
   return {
     firstFrame: Math.max(startFrame - plan.preRollFrameCount, plan.firstFrame),
     startFrame,
-    endFrame: Math.min(startFrame + SLICE_FRAME_COUNT, alignToQuantum(plan.totalFrameCount)),
+    endFrame: Math.min(startFrame + plan.sliceFrameCount, alignToQuantum(plan.totalFrameCount)),
   };
 }
 
@@ -84,7 +81,7 @@ async function renderFile(renderer, plan, sounds, onSlice) {
   }
 
   let previousLanes = await startDryLanes(plan.firstFrame, 0);
-  for (let startFrame = 0; startFrame < plan.totalFrameCount; startFrame += SLICE_FRAME_COUNT) {
+  for (let startFrame = 0; startFrame < plan.totalFrameCount; startFrame += plan.sliceFrameCount) {
     const range = getSliceRange(plan, startFrame);
     const lanes = await startDryLanes(startFrame, range.endFrame);
     const rendering = deferRejection(renderSlice(previousLanes, lanes, range));

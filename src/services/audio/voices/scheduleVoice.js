@@ -39,7 +39,5 @@ export function startSegment(nodes, segment, envelope, originFrame = 0) {
 /** Sets or moves the stop time of `source`. Disconnecting a native source instead would leak it. */
 export function scheduleStop(source, segment, voice, originFrame = 0) {
   const stopFrame = Math.min(segment.endFrame, getStopFrame(voice));
-  if (stopFrame !== Infinity) {
-    source.stop(getFrameTime(stopFrame - originFrame));
-  }
+  source.stop(getFrameTime(stopFrame - originFrame));
 }

@@ -1,3 +1,5 @@
+import { alignToQuantum, RENDER_QUANTUM_FRAME_COUNT } from '../audioFormat';
+
 /**
  * A segment is what one source node plays: { buffer, loop, playbackRate, startFrame, endFrame }
  * and `startPosition`, the fractional frame of `buffer` that it reads first.
@@ -6,15 +8,15 @@
 /**
  * Returns the segments of `sample` played from `startFrame`. A looping native source that starts
  * before loopStart jumps into the loop and skips the attack. So one source plays the sample once,
- * and a looping one takes over just before the end of the loop.
+ * and a looping one takes over on a quantum boundary just before the end of the loop.
  */
 export function createSampleSegments({ buffer, loop }, playbackRate, startFrame) {
   const firstPass = { buffer, loop: null, playbackRate, startFrame, startPosition: 0 };
   if (!loop) {
     return [{ ...firstPass, endFrame: startFrame + Math.ceil(buffer.length / playbackRate) }];
   }
-  const frameCount = Math.floor((loop.endFrame - 1) / playbackRate);
-  const spliceFrame = startFrame + frameCount;
+  const loopEndFrame = startFrame + loop.endFrame / playbackRate;
+  const spliceFrame = alignToQuantum(loopEndFrame - 2 * RENDER_QUANTUM_FRAME_COUNT);
   return [
     { ...firstPass, endFrame: spliceFrame },
     {
@@ -22,7 +24,7 @@ export function createSampleSegments({ buffer, loop }, playbackRate, startFrame)
       loop,
       startFrame: spliceFrame,
       endFrame: Infinity,
-      startPosition: frameCount * playbackRate,
+      startPosition: (spliceFrame - startFrame) * playbackRate,
     },
   ];
 }

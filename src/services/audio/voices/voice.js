@@ -3,7 +3,7 @@ import { getFrameCount, HEADROOM_FACTOR } from '../audioFormat';
 import { createSampleSegments } from './segments';
 
 /** The balance between the lanes. Samples are loudness-matched only within a lane. */
-const LANE_LEVELS = { melody: 0.68, chords: 0.36, bass: 0.62, rhythm: 0.72 };
+const LANE_LEVELS = { melody: 0.68, chords: 0.42, bass: 0.62, rhythm: 0.72 };
 const MAX_VELOCITY = 127;
 
 /** A fade is exponential. After this many time constants it is at -70 dB and its sources stop. */
