@@ -11,7 +11,7 @@ import IconBadge from '../IconBadge';
 const MAX_FONT_SCALE = 1.5;
 const HEIGHTS = { title: 68, row: 56, cancel: 52 };
 /** All five actions fit on a phone in landscape. */
-const COMPACT_HEIGHTS = { title: 48, row: 44, cancel: 44 };
+const COMPACT_HEIGHTS = { title: 52, row: 44, cancel: 44 };
 
 /** The library sizes the sheet by adding up these heights and margins, so each is a number. */
 function useSheetStyles() {
@@ -63,12 +63,16 @@ export default function JamActionSheet({ title, actions, onClose }) {
     actions[index]?.onPress();
   }
 
-  const cancelOption = <SheetText variant="label">Cancel</SheetText>;
+  const cancelOption = (
+    <SheetText variant="subheading" style={styles.cancelLabel}>
+      Cancel
+    </SheetText>
+  );
   return (
     <ActionSheetCustom
       ref={sheetRef}
       title={
-        <SheetText variant="heading" role="heading">
+        <SheetText variant="subheading" role="heading" numberOfLines={2}>
           {title}
         </SheetText>
       }
@@ -115,4 +119,5 @@ const sheetStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   action: { flexDirection: 'row', alignItems: 'center', gap: 14, paddingHorizontal: 12 },
   actionLabel: { flex: 1 },
+  cancelLabel: { fontSize: 16 },
 });

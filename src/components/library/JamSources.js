@@ -11,14 +11,19 @@ import {
   TOUCH_TARGET_SIZE,
   trackColors,
 } from '../../constants/tokens';
+import { useDeviceLayout } from '../../hooks/useDeviceLayout';
 import { useJamImport } from '../../hooks/useJamImport';
 import AppText from '../AppText';
 import PressableScale from '../PressableScale';
 
+/** On a narrower screen the three chips fit in one row only without their icons. */
+const MIN_ICON_SCREEN_WIDTH = 360;
+
 function SourceChip({ label, icon: Icon, color, onPress }) {
+  const { width } = useDeviceLayout();
   return (
     <PressableScale label={label} onPress={onPress} style={styles.chip}>
-      <Icon size={16} color={color} />
+      {width >= MIN_ICON_SCREEN_WIDTH && <Icon size={16} color={color} />}
       <AppText variant="caption" style={styles.label}>
         {label}
       </AppText>
@@ -58,7 +63,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 3,
+    paddingHorizontal: 6,
     borderRadius: radii.pill,
     backgroundColor: palette.control,
   },

@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet } from 'react-native';
 import { palette } from '../../constants/tokens';
 import { useJamLibrary } from '../../contexts/stores';
+import { useDeviceLayout } from '../../hooks/useDeviceLayout';
 import PillButton from '../PillButton';
 import StatusMessage from '../StatusMessage';
 
@@ -12,6 +13,8 @@ import StatusMessage from '../StatusMessage';
 export default function LibraryPlaceholder({ query, onClearQuery, onNewJam }) {
   const status = useJamLibrary((state) => state.status);
   const loadSummaries = useJamLibrary((state) => state.loadSummaries);
+  const { isLandscape, isTablet } = useDeviceLayout();
+  const hasRoomForIcon = isTablet || !isLandscape;
 
   if (status === 'loading') {
     return <StatusMessage isLoading title="Finding your jams" />;
@@ -19,7 +22,7 @@ export default function LibraryPlaceholder({ query, onClearQuery, onNewJam }) {
   if (query.trim() !== '') {
     return (
       <StatusMessage
-        icon={SearchX}
+        icon={hasRoomForIcon && SearchX}
         title="No jams with that name"
         message="Check the spelling, or try a shorter word."
         style={styles.aboveKeyboard}
@@ -31,7 +34,7 @@ export default function LibraryPlaceholder({ query, onClearQuery, onNewJam }) {
   if (status === 'failed') {
     return (
       <StatusMessage
-        icon={CircleAlert}
+        icon={hasRoomForIcon && CircleAlert}
         color={palette.error}
         title="Your jams couldn't be listed"
         message="Nothing was changed or deleted."
@@ -42,9 +45,9 @@ export default function LibraryPlaceholder({ query, onClearQuery, onNewJam }) {
   }
   return (
     <StatusMessage
-      icon={Brush}
+      icon={hasRoomForIcon && Brush}
       title="No jams yet – start painting"
-      message="Tap the grid to place a note, or begin with one of the examples."
+      message="Begin with a blank grid or an example."
     >
       <PillButton label="New" icon={Plus} onPress={onNewJam} />
     </StatusMessage>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_NAME_LENGTH } from '../../constants/music';
@@ -8,6 +8,9 @@ import { getNameLength } from '../../services/library/jamNames';
 import AppText from '../AppText';
 import PillButton from '../PillButton';
 import TextField from './TextField';
+
+/** The action sheet's modal holds the input focus until it has closed, which defeats autoFocus. */
+const FOCUS_DELAY_MS = 150;
 
 function getNameError(nameLength) {
   if (nameLength === 0) {
@@ -25,7 +28,13 @@ export default function RenameDialog({ name, onRename, onClose }) {
   const [text, setText] = useState(name);
   const nameLength = getNameLength(text);
   const error = getNameError(nameLength);
+  const inputRef = useRef(null);
   useAndroidBackButton(onClose);
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function submitName() {
     if (!error) {
@@ -55,13 +64,13 @@ export default function RenameDialog({ name, onRename, onClose }) {
           <View style={styles.form}>
             <View style={styles.field}>
               <TextField
+                ref={inputRef}
                 label="Name"
                 placeholder="Name"
                 value={text}
                 isInvalid={error !== null}
                 onChangeText={setText}
                 onSubmitEditing={submitName}
-                autoFocus
                 selectTextOnFocus
                 enterKeyHint="done"
                 submitBehavior="submit"

@@ -10,11 +10,11 @@ const MAX_YEARLESS_AGE_MS = 300 * DAY_MS;
 export const PROBLEM_LABELS = {
   damaged: {
     badge: 'Damaged',
-    explanation: "Its file is damaged, so it can't be opened. Tonetile has left the file as it is.",
+    explanation: "Its file is damaged, so it can't be opened.",
   },
   newerSchema: {
     badge: 'Needs an update',
-    explanation: 'It was saved by a newer version of Tonetile. Update the app to open it.',
+    explanation: 'A newer Tonetile saved it. Update the app to open it.',
   },
 };
 

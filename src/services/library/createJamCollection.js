@@ -4,8 +4,8 @@ import { createJamRepository } from './createJamRepository';
 
 /**
  * All jams: the stored files, overlaid with the versions that are not written yet, and an index
- * that follows every read and write. Callers run `readJam`, `readPreview`, `saveJam` and
- * `deleteJam` one at a time.
+ * that follows every read and write. Callers run the methods that read, save or delete a jam
+ * one at a time.
  */
 export function createJamCollection({ fileStore, onSummariesChange, onFailingChange }) {
   const repository = createJamRepository({ fileStore });
@@ -39,6 +39,12 @@ export function createJamCollection({ fileStore, onSummariesChange, onFailingCha
     readJam: (jamId) => readLatestJam(jamId, repository.readJam),
     readPreview: (jamId) => readLatestJam(jamId, repository.readPreview),
     readRawText: repository.readRawText,
+
+    /** Refreshes a jam's summary. A known problem may lie beyond the part that a preview reads. */
+    verifyJam(jamId) {
+      const hasProblem = Boolean(index.findSummary(jamId)?.problem);
+      return readLatestJam(jamId, hasProblem ? repository.readJam : repository.readPreview);
+    },
 
     /** Resolves to the ids that must be read to bring the index in line with the files. */
     async listUnverifiedIds() {

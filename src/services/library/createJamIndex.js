@@ -64,6 +64,7 @@ export function createJamIndex({ fileStore, onChange }) {
 
   return {
     load,
+    findSummary,
     removeJam,
     scheduleSave,
     getSummaries: () => summaries,

@@ -76,7 +76,7 @@ export function createLibraryStore({
         store.setState({ status: 'loading' });
       }
       for (const jamId of jamIds) {
-        await runTask(() => collection.readPreview(jamId));
+        await runTask(() => collection.verifyJam(jamId));
       }
       collection.scheduleIndexSave();
       store.setState({ status: 'ready' });

@@ -1,4 +1,5 @@
 import { createFakeFileStore } from '../../../dev/fileStore.fake';
+import { addTestNotes, createTestJam } from '../../support/jams';
 import {
   cutInHalf,
   getNoteSteps,
@@ -93,6 +94,19 @@ describe('when only the newer file of a jam is damaged', () => {
 
     expect((await app.restartApp()).toasts).toEqual([]);
   });
+});
+
+test('damage after the first section stays marked after a restart', async () => {
+  const firstApp = await launchLibrary();
+  const { sections } = addTestNotes(createTestJam({ notes: [{ row: 1 }] }), [{ row: 2 }], 5);
+  const jamId = await firstApp.addJam({ sections });
+  await firstApp.quitApp();
+  await rewriteFiles(firstApp.fileStore, jamId, (text) => text.replace('"12"', '"1z"'));
+
+  const app = await (await launchLibrary(firstApp.fileStore)).restartApp();
+  await app.library.loadSummaries();
+
+  expect(app.libraryStore.getState().summaries[0]).toMatchObject({ id: jamId, problem: 'damaged' });
 });
 
 test('a damaged template gives a blank new jam and a toast', async () => {
