@@ -10,10 +10,13 @@ captureAtEverySize('settings', async ({ app, page, saveScreenshot }) => {
   await app.tapControl('E flat', 'radio');
   await app.tapControl('Minor', 'radio');
   await app.tapControl('Pentatonic', 'radio');
+  await scrollTo(page.getByText('minor', { exact: true }));
   await saveScreenshot('settings-pentatonic');
 
   await scrollTo(page.getByText('Every jam'));
   await saveScreenshot('settings-preferences');
+  await scrollTo(page.getByText('Wireless delay'));
+  await saveScreenshot('settings-delay');
 
   await app.tapControl('Gesture guide');
   await saveScreenshot('gesture-guide');

@@ -1,6 +1,14 @@
+import { generateJam } from '../../bench/generateJams';
 import { EXAMPLES } from '../../src/music/examples';
 import { captureAtEverySize } from '../support/capture';
 import { expect } from '../support/fixtures';
+
+/** Ends by cancelling the touch: after a release, Chromium would click the sheet's backdrop. */
+async function holdUntilSheetOpens(app, name) {
+  await app.touchscreen.pressFingers(await app.getCenter(app.getControl(name)));
+  await expect(app.getControl('Close')).toBeVisible();
+  await app.touchscreen.cancelTouches();
+}
 
 async function closeSheet(app) {
   await app.tapControl('Close');
@@ -18,13 +26,13 @@ captureAtEverySize('sheets', async ({ app, saveScreenshot }) => {
   await saveScreenshot('sheet-key');
   await closeSheet(app);
 
-  await app.holdControl('Melody lane');
+  await holdUntilSheetOpens(app, 'Melody lane');
   await saveScreenshot('sheet-sound-preview');
   await app.tapControl('Bells', 'radio');
   await saveScreenshot('sheet-sound');
   await closeSheet(app);
 
-  await app.holdControl('Solo Melody');
+  await holdUntilSheetOpens(app, 'Solo Melody');
   await app.tapControl('Channel 5', 'radio');
   await saveScreenshot('sheet-channel');
   await closeSheet(app);
@@ -42,6 +50,19 @@ captureAtEverySize('sheets', async ({ app, saveScreenshot }) => {
   await app.holdControl(/^Section C3/);
   await app.tapControl('Paste', 'menuitem');
   await saveScreenshot('sheet-sections-pasted');
+});
+
+captureAtEverySize('long song', async ({ app, saveScreenshot }) => {
+  await app.launch();
+  await app.loadJam({
+    ...generateJam('large', 1),
+    name: 'A very long name for a very long song 40',
+  });
+  await app.tapControl(/^Sections/);
+  await saveScreenshot('sheet-sections-long-song');
+  await closeSheet(app);
+  await app.navigateTo('Settings');
+  await saveScreenshot('settings-long-name');
 });
 
 captureAtEverySize('read-only tempo', async ({ app, saveScreenshot }) => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 import { generateJam } from '../../bench/generateJams';
 import { getSection } from '../../src/music/sections';
+import { getNotes, performAction } from '../support/grid';
 import { addTestNotes, createTestJam } from '../support/jams';
 import { advanceTime, holdControl, pressControl, renderApp } from '../support/renderApp';
 import { getRadio, getUndoDepth } from '../support/sheets';
@@ -11,7 +12,6 @@ const JAM = createTestJam({ gridLength: 32, notes: [{ step: 2 }, { step: 28, row
 
 const getTileName = (label) => new RegExp(`^Section ${label},`);
 const getTile = (label) => screen.getByRole('button', { name: getTileName(label) });
-const getNotes = (app, sectionId) => getSection(app.getJam(), sectionId).notes;
 
 async function openNavigator(jam = JAM) {
   const app = await renderApp({ jam });
@@ -128,12 +128,10 @@ describe('copy, paste and clear', () => {
 
   test('a screen reader does all three through accessibility actions', async () => {
     const app = await openNavigator();
-    const runAction = (tileLabel, actionName) =>
-      fireEvent(getTile(tileLabel), 'accessibilityAction', { nativeEvent: { actionName } });
 
-    runAction('A1', 'copy');
-    runAction('B3', 'paste');
-    runAction('A1', 'clear');
+    performAction(getTileName('A1'), 'copy');
+    performAction(getTileName('B3'), 'paste');
+    performAction(getTileName('A1'), 'clear');
 
     expect([getNotes(app, 0), getNotes(app, B3_SECTION_ID)]).toEqual([[], JAM.sections[0].notes]);
     expect(app.services.screenReader.announcements.slice(-3)).toEqual([

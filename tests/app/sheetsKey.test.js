@@ -1,21 +1,49 @@
 import { screen } from '@testing-library/react-native';
 import { getSoundNames } from '../../src/constants/sounds';
+import { getNotePitches } from '../../src/music/noteEvents';
+import { getNotePaths, getNotes } from '../support/grid';
 import { createTestJam } from '../support/jams';
-import { holdControl, pressControl, renderApp } from '../support/renderApp';
+import { holdControl, pressControl, renderApp, WINDOW_SIZES } from '../support/renderApp';
 import { getRadio, getUndoDepth } from '../support/sheets';
 
 const NOTES = [
   { track: 'melody', step: 0, row: 3 },
   { track: 'melody', step: 4, row: 14, accent: true },
   { track: 'chords', step: 0, row: 6, lengthSteps: 8 },
+  { track: 'bass', step: 6, row: 2 },
   { track: 'rhythm', step: 2, row: 7 },
 ];
 
-async function openKeySheet(jam) {
-  const app = await renderApp({ jam });
+const PITCHED_TRACKS = ['melody', 'chords', 'bass'];
+const A_MINOR_PITCH_CLASSES = [9, 11, 0, 2, 4, 5, 7];
+
+const getNoteFills = (track) => getNotePaths(track).map((path) => path.props.fill);
+
+async function openKeySheet(jam, size) {
+  const app = await renderApp({ jam, size });
   await pressControl(/^Key/);
   return app;
 }
+
+test('acceptance check 4: Key change keeps notes in key', async () => {
+  const jam = createTestJam({ notes: NOTES });
+  const app = await openKeySheet(jam);
+  const cMajorFills = PITCHED_TRACKS.map(getNoteFills);
+
+  await pressControl('A', 'radio');
+  await pressControl('Minor', 'radio');
+
+  const pitches = getNotes(app)
+    .filter((note) => note.track !== 'rhythm')
+    .flatMap((note) => getNotePitches(app.getJam(), note));
+  expect(app.getJam()).toMatchObject({ keyRoot: 9, scale: 'minor', sections: jam.sections });
+  expect(pitches).toHaveLength(6);
+  expect(A_MINOR_PITCH_CLASSES).toEqual(expect.arrayContaining(pitches.map((pitch) => pitch % 12)));
+  PITCHED_TRACKS.forEach((track, index) => {
+    expect(getNoteFills(track)).toHaveLength(cMajorFills[index].length);
+    expect(getNoteFills(track)).not.toEqual(cMajorFills[index]);
+  });
+});
 
 test('the sheet names the key that is chosen', async () => {
   await openKeySheet();
@@ -25,6 +53,20 @@ test('the sheet names the key that is chosen', async () => {
 
   expect(screen.getByRole('heading', { name: 'B♭ minor' })).toBeOnTheScreen();
   expect(getRadio('B flat')).toBeChecked();
+});
+
+test.each(Object.keys(WINDOW_SIZES))('the last interval mode can be chosen at %s', async (name) => {
+  const app = await openKeySheet(undefined, WINDOW_SIZES[name]);
+
+  await pressControl('Fifths', 'radio');
+
+  expect(app.getJam().intervalMode).toBe('fifths');
+});
+
+test("on a phone's side, the sheet draws the notes that it covers", async () => {
+  await openKeySheet(createTestJam({ notes: NOTES }), WINDOW_SIZES.phoneLandscape);
+
+  expect(screen.getByTestId('section-preview')).toBeOnTheScreen();
 });
 
 test('tones are spelled for the key', async () => {

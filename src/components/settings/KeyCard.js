@@ -5,11 +5,11 @@ import OptionRow from '../OptionRow';
 import KeyModeControls from './KeyModeControls';
 import KeyWheel from './KeyWheel';
 import RowTonesPreview from './RowTonesPreview';
-import { useJamKey } from './useJamKey';
+import { useKeyEditor } from './useKeyEditor';
 
 /** The open jam's key, scale and interval mode. */
 export default function KeyCard() {
-  const [jamKey, changeKey] = useJamKey();
+  const [jamKey, changeKey] = useKeyEditor();
   if (!jamKey) {
     return <OptionRow icon={Music} title="No jam is open" description="Open one to pick its key" />;
   }

@@ -1,16 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { INTERVAL_MODE_LABELS, SCALE_LABELS } from '../../constants/labels';
 import { space } from '../../constants/tokens';
+import { useDeviceLayout } from '../../hooks/useDeviceLayout';
 import SegmentedControl from '../SegmentedControl';
 import { createOptions } from './options';
 
 const SCALE_OPTIONS = createOptions(SCALE_LABELS);
 const INTERVAL_MODE_OPTIONS = createOptions(INTERVAL_MODE_LABELS);
 
+/** The screen width that five interval modes need on one line, at the default text size. */
+const MIN_ONE_LINE_WIDTH = 345;
+const ONE_LINE = [INTERVAL_MODE_OPTIONS];
+const TWO_LINES = [INTERVAL_MODE_OPTIONS.slice(0, 2), INTERVAL_MODE_OPTIONS.slice(2)];
+
 /** Major or minor, and the interval mode: stacked, or side by side with `isHorizontal`. */
-export default function KeyModeControls({ jamKey, onChange, isHorizontal = false }) {
+export default function KeyModeControls({ jamKey, onChange, isHorizontal = false, style }) {
+  const { width, fontScale } = useDeviceLayout();
+  const lines = isHorizontal || width >= MIN_ONE_LINE_WIDTH * fontScale ? ONE_LINE : TWO_LINES;
   return (
-    <View style={[styles.controls, isHorizontal && styles.row]}>
+    <View style={[styles.controls, isHorizontal && styles.row, style]}>
       <View style={isHorizontal && styles.scale}>
         <SegmentedControl
           label="Major or minor"
@@ -19,13 +27,16 @@ export default function KeyModeControls({ jamKey, onChange, isHorizontal = false
           onChange={(scale) => onChange({ scale })}
         />
       </View>
-      <View style={isHorizontal && styles.intervalMode}>
-        <SegmentedControl
-          label="Interval mode"
-          options={INTERVAL_MODE_OPTIONS}
-          value={jamKey.intervalMode}
-          onChange={(intervalMode) => onChange({ intervalMode })}
-        />
+      <View style={[styles.lines, isHorizontal && styles.intervalMode]}>
+        {lines.map((options) => (
+          <SegmentedControl
+            key={options[0].value}
+            label="Interval mode"
+            options={options}
+            value={jamKey.intervalMode}
+            onChange={(intervalMode) => onChange({ intervalMode })}
+          />
+        ))}
       </View>
     </View>
   );
@@ -34,6 +45,7 @@ export default function KeyModeControls({ jamKey, onChange, isHorizontal = false
 const styles = StyleSheet.create({
   controls: { gap: space.sm },
   row: { flexDirection: 'row' },
-  scale: { flex: 1 },
-  intervalMode: { flex: 2 },
+  lines: { gap: 2 },
+  scale: { flex: 3 },
+  intervalMode: { flex: 7 },
 });

@@ -14,6 +14,9 @@ import SettingCard from './SettingCard';
 
 const DELAY_STEP_MS = 10;
 
+const PlayIcon = (iconProps) => <Play {...iconProps} size={18} fill={iconProps.color} />;
+const StopIcon = (iconProps) => <Square {...iconProps} size={16} fill={iconProps.color} />;
+
 /** Plays the open jam beside a beat marker, so that the delay can be matched by ear. */
 function DelayCheck() {
   const hasJam = useEditor((state) => state.jam !== null);
@@ -23,7 +26,7 @@ function DelayCheck() {
   return (
     <View style={styles.check}>
       <IconButton
-        icon={isPlaying ? Square : Play}
+        icon={isPlaying ? StopIcon : PlayIcon}
         label={isPlaying ? 'Stop the jam' : 'Play the jam'}
         color={palette.textOnBright}
         backgroundColor={palette.live}

@@ -20,7 +20,7 @@ import { useSectionActions } from './sections/useSectionActions';
 
 /** The padding and the border on each side of a BottomSheet's content. */
 const SHEET_INSET = space.screen + 1;
-const SHEET_WIDTH = 540;
+const SHEET_WIDTH = 500;
 const SPLIT_SHEET_WIDTH = 780;
 
 function getSongSummary(jam) {
@@ -54,9 +54,10 @@ export default function SectionNavigatorSheet({ onClose }) {
     [selectSection, onClose]
   );
 
+  const notice = <SectionNotice copiedSection={copiedSection} lastEdit={lastEdit} />;
   return (
     <BottomSheet title="Sections" subtitle={summary} maxWidth={maxWidth} onClose={onClose}>
-      <SectionNotice copiedSection={copiedSection} lastEdit={lastEdit} />
+      {!isSplit && notice}
       <SectionMap
         layout={getMapLayout(sheetWidth - 2 * SHEET_INSET, isSplit ? 2 : 1)}
         hasCopiedSection={copiedSection !== null}
@@ -64,6 +65,7 @@ export default function SectionNavigatorSheet({ onClose }) {
         onAction={runAction}
       />
       <View style={[styles.controls, isWide && styles.row]}>
+        {isSplit && <View style={styles.column}>{notice}</View>}
         <View style={isWide && styles.column}>
           <LoopModeControl />
         </View>
@@ -77,6 +79,6 @@ export default function SectionNavigatorSheet({ onClose }) {
 
 const styles = StyleSheet.create({
   controls: { gap: space.md },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
   column: { flex: 1 },
 });

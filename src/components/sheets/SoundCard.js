@@ -7,8 +7,8 @@ import { createGlow } from '../../utils/color';
 import AppText from '../AppText';
 import Card from '../Card';
 
-const BAR_PITCH = 3.75;
-const BAR_WIDTH = 2.25;
+const BAR_PITCH = 3.5;
+const BAR_WIDTH = 2;
 const WAVEFORM_HEIGHT = 34;
 
 function Waveform({ barHeights, color }) {
@@ -62,8 +62,8 @@ function SoundCard({ track, soundIndex, name, width, isSelected, isPreviewed, on
 export default memo(SoundCard);
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs, paddingVertical: 14 },
-  name: { fontSize: 13.5 },
+  card: { alignItems: 'center', gap: space.sm, paddingHorizontal: 2, paddingVertical: 14 },
+  name: { fontSize: 13 },
   badge: {
     position: 'absolute',
     top: -9,

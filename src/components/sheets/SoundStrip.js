@@ -8,7 +8,8 @@ import { useSoundSelection } from '../../hooks/useSoundSelection';
 import { clampNumber } from '../../utils/math';
 import SoundCard from './SoundCard';
 
-const CARD_WIDTH = 120;
+/** Narrow enough that a fourth and fifth card show at the edges of a 390 pt phone. */
+const CARD_WIDTH = 110;
 const CARD_GAP = space.sm;
 
 /** The sounds of `track` in a row that keeps `soundIndex` centered. It previews the next on mount. */

@@ -32,6 +32,7 @@ export default function SectionMap({ layout, hasCopiedSection, onSelect, onActio
   const editedAddress = getSectionAddress(useEditor((state) => state.sectionId));
   const playTouchTick = usePlayback((state) => state.playTouchTick);
   const [menuSectionId, setMenuSectionId] = useState(null);
+  const editedColumn = Math.floor(editedAddress.bank / layout.banksPerColumn);
   const columns = createRange(layout.columnCount);
   const indexes = createRange(SECTIONS_PER_BANK);
 
@@ -72,7 +73,11 @@ export default function SectionMap({ layout, hasCopiedSection, onSelect, onActio
         {columns.map((column) => (
           <View key={column} style={[styles.row, styles.cell, styles.indexLabels]}>
             {indexes.map((index) => (
-              <AxisLabel key={index} isCurrent={index === editedAddress.index} style={styles.cell}>
+              <AxisLabel
+                key={index}
+                isCurrent={column === editedColumn && index === editedAddress.index}
+                style={styles.cell}
+              >
                 {index + 1}
               </AxisLabel>
             ))}

@@ -19,7 +19,7 @@ function getSectionWithNotes(jam, sectionId) {
   return section?.notes.length > 0 ? section : null;
 }
 
-function SectionSketch({ section }) {
+const SectionSketch = memo(function SectionSketch({ section }) {
   return (
     <Svg aria-hidden width="100%" height="100%" viewBox={SKETCH_VIEW_BOX}>
       {getSectionSketch(section).map(({ track, path }) => (
@@ -33,7 +33,7 @@ function SectionSketch({ section }) {
       ))}
     </Svg>
   );
-}
+});
 
 /**
  * One section of the map. It selects its own state, so that playback and edits render only the

@@ -6,7 +6,7 @@ const selectKey = ({ jam }) =>
   jam && { keyRoot: jam.keyRoot, scale: jam.scale, intervalMode: jam.intervalMode };
 
 /** Returns [{ keyRoot, scale, intervalMode }, changeKey(changes)]. The key is null with no jam. */
-export function useJamKey() {
+export function useKeyEditor() {
   const jamKey = useEditor(useShallow(selectKey));
   const applyEdit = useEditor((state) => state.applyEdit);
   const changeKey = (changes) => applyEdit((jam) => updateJam(jam, changes));
