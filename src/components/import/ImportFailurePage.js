@@ -6,6 +6,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect } from 'react';
 import { palette } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
+import { useDeviceLayout } from '../../hooks/useDeviceLayout';
 import { useJamImport } from '../../hooks/useJamImport';
 import PageScreen from '../PageScreen';
 import PillButton from '../PillButton';
@@ -19,8 +20,12 @@ export default function ImportFailurePage({ failure }) {
   const navigation = useNavigation();
   const { screenReader } = useServices();
   const { pasteLink, openFile } = useJamImport();
+  const { isLandscape, isTablet } = useDeviceLayout();
   const message = getFailureMessage(failure);
   const isLink = failure.origin === 'link';
+  const originIcon = isLink ? Unlink : FileX;
+  // On a phone in landscape the icon would push Cancel off the screen.
+  const hasRoomForIcon = isTablet || !isLandscape;
 
   useEffect(() => {
     screenReader.announce(`${TITLE}. ${message}`);
@@ -29,7 +34,7 @@ export default function ImportFailurePage({ failure }) {
   return (
     <PageScreen isModal>
       <StatusMessage
-        icon={isLink ? Unlink : FileX}
+        icon={hasRoomForIcon ? originIcon : undefined}
         color={palette.error}
         title={TITLE}
         message={message}

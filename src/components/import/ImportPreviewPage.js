@@ -98,8 +98,8 @@ const styles = StyleSheet.create({
   stack: { gap: 12 },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 24 },
   column: { flex: 1 },
-  buttons: { flexDirection: 'row', gap: 12 },
-  cancelButton: { flexGrow: 1, flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  cancelButton: { flexGrow: 1 },
   loadButton: { flexGrow: 3, minWidth: 120 },
   footnote: { textAlign: 'center' },
 });

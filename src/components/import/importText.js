@@ -34,7 +34,7 @@ const FAILURE_MESSAGES = {
   midi: {
     noNotes: 'This MIDI file has no notes that Tonetile can play.',
     damaged: 'This MIDI file is damaged or incomplete. Try downloading or exporting it again.',
-    tooLarge: 'This MIDI file has more notes than a jam can hold. Try a shorter part of it.',
+    tooLarge: 'This MIDI file holds far more than a jam can. Try a shorter part of it.',
   },
 };
 

@@ -9,6 +9,10 @@ import { readTrackEvents } from './readTrackEvents';
 /** Above the fullest export of a jam. */
 export const MAX_MIDI_NOTE_COUNT = 200000;
 
+/** Far above any real arrangement. They bound the time and memory that a damaged file takes. */
+export const MAX_MIDI_PART_COUNT = 1024;
+export const MAX_MIDI_EVENT_COUNT = 50000;
+
 const SEQUENTIAL_FORMAT = 2;
 const TIME_CODE_FLAG = 0x8000;
 const PITCH_COUNT = 128;
@@ -17,6 +21,12 @@ const decodeChunkId = (bytes) => String.fromCharCode(...bytes.subarray(0, 4));
 
 export function isMidiFile(bytes) {
   return decodeChunkId(bytes) === HEADER_CHUNK_ID;
+}
+
+function assertCountLimit(name, count, maxCount) {
+  if (count > maxCount) {
+    throw new JamDataError('tooLarge', `${name} must be at most ${maxCount}, received ${count}`);
+  }
 }
 
 function readChunk(reader) {
@@ -92,15 +102,14 @@ function readTrack(sequence, bytes, startTick) {
   const endTick = readTrackEvents(bytes, startTick, (event) => {
     if (event.type === 'noteOn') {
       sequence.noteCount += 1;
-      if (sequence.noteCount > MAX_MIDI_NOTE_COUNT) {
-        throw new JamDataError('tooLarge', `note count must be at most ${MAX_MIDI_NOTE_COUNT}`);
-      }
+      assertCountLimit('noteCount', sequence.noteCount, MAX_MIDI_NOTE_COUNT);
       noteCollector.addNoteOn(event);
     } else if (event.type === 'noteOff') {
       noteCollector.addNoteOff(event);
     } else {
       trackEvents.push(event);
       sequence.events.push(event);
+      assertCountLimit('events.length', sequence.events.length, MAX_MIDI_EVENT_COUNT);
     }
   });
   const name = trackEvents.find(({ type }) => type === 'trackName')?.text ?? '';
@@ -108,6 +117,7 @@ function readTrack(sequence, bytes, startTick) {
   for (const [channel, notes] of noteCollector.finishNotes(endTick)) {
     sequence.parts.push({ name, channel, program: programs[channel], notes });
   }
+  assertCountLimit('parts.length', sequence.parts.length, MAX_MIDI_PART_COUNT);
   sequence.name ??= name;
   sequence.endTick = Math.max(sequence.endTick, endTick);
 }

@@ -1,4 +1,9 @@
-import { MAX_MIDI_NOTE_COUNT, readMidiFile } from '../../../src/formats/midi/readMidiFile';
+import {
+  MAX_MIDI_EVENT_COUNT,
+  MAX_MIDI_NOTE_COUNT,
+  MAX_MIDI_PART_COUNT,
+  readMidiFile,
+} from '../../../src/formats/midi/readMidiFile';
 import { importMidiFile, MAX_MIDI_BYTE_COUNT } from '../../../src/formats/midiImport';
 import { createChunk, createMidiBytes, createRawMidiBytes } from '../../support/midiFixtures';
 import { getSongNotes } from '../../support/songNotes';
@@ -85,6 +90,20 @@ test.each([
     createRawMidiBytes([[0, 0xff, 1, 0x8f, 0xff, 0xff, 0xff, 0x78]]),
   ],
   ['too many notes', 'tooLarge', createRawMidiBytes([createNoteFlood(MAX_MIDI_NOTE_COUNT + 1)])],
+  [
+    'too many parts',
+    'tooLarge',
+    createRawMidiBytes(Array(MAX_MIDI_PART_COUNT + 1).fill(QUARTER_NOTE_BYTES)),
+  ],
+  [
+    'too many program changes',
+    'tooLarge',
+    createRawMidiBytes([
+      Array(MAX_MIDI_EVENT_COUNT + 1)
+        .fill([0, 0xc0, 1])
+        .flat(),
+    ]),
+  ],
   ['too many bytes', 'tooLarge', new Uint8Array(MAX_MIDI_BYTE_COUNT + 1)],
 ])('%s is refused as %s', (_description, reason, bytes) => {
   expect(() => importMidiFile(bytes)).toThrow(expect.objectContaining({ reason }));
