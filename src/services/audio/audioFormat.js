@@ -1,4 +1,7 @@
-/** Samples ship at this rate, and every context runs at it: the native engine ignores a buffer's own rate. */
+/**
+ * Samples ship at this rate, and every context runs at it: the native engine ignores a buffer's own
+ * rate.
+ */
 export const SAMPLE_RATE = 48000;
 
 /** Contexts render in blocks of this many frames. */
@@ -10,7 +13,9 @@ export const RENDER_QUANTUM_FRAME_COUNT = 128;
  */
 export const HEADROOM_FACTOR = 16;
 
-/** The native engine truncates a time to a frame, so a rounding error could select the previous one. */
+/**
+ * The native engine truncates a time to a frame, so a rounding error could select the previous one.
+ */
 const FRAME_BIAS = 0.01;
 
 export function getFrameCount(seconds) {

@@ -31,6 +31,15 @@ test('one play after an interruption sounds again', async () => {
   expect(context.sources.length).toBeGreaterThan(sourceCount);
 });
 
+test('a start reclaims the session when the system has resumed the context', async () => {
+  const { engine, context, audioSession } = await interruptPlayback();
+  await context.resume();
+
+  await engine.start();
+
+  expect(audioSession.isActive).toBe(true);
+});
+
 test('no interrupted note or echo remains to sound on the next start', async () => {
   const { context } = await interruptPlayback(setAllEffects(createBandJam(), 1));
 

@@ -12,8 +12,8 @@ export function defineCompressorCurve({ threshold, ratio }) {
 }
 
 /**
- * The native engine has no DynamicsCompressorNode, so an envelope follower drives a gain.
- * A higher `envelopeCutoffHz` reacts sooner and distorts bass more. Connect the signal to each of `inputs`.
+ * The native engine has no DynamicsCompressorNode, so an envelope follower drives a gain. A higher
+ * `envelopeCutoffHz` reacts sooner and distorts bass more. Connect the signal to each of `inputs`.
  */
 export function createCompressor(nodes, { curve, envelopeCutoffHz, channelCount = 1 }) {
   const amplifier = nodes.createGain(1, channelCount);

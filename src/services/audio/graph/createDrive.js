@@ -18,7 +18,9 @@ const FULL_AMOUNT_BOOST = 0.4;
 const getCompressorCurve = defineCompressorCurve({ threshold: 0.03, ratio: 3 });
 const getSaturatorCurve = defineCurve((level) => Math.tanh(level) / HEADROOM_FACTOR);
 
-/** The compDist effect: low amounts compress, and high amounts also saturate, at a steady loudness. */
+/**
+ * The compDist effect: low amounts compress, and high amounts also saturate, at a steady loudness.
+ */
 export function createDrive(nodes) {
   const compressor = createCompressor(nodes, {
     curve: getCompressorCurve(),

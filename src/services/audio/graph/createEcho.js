@@ -5,8 +5,6 @@ import { getDelayTime, SMOOTHING_SECONDS } from './createNodeFactory';
 /** A dotted eighth note. */
 const INTERVAL_STEP_COUNT = 3;
 const TAP_GAINS = [1, 0.62, 0.33, 0.17];
-const CUTOFF_HZ = 4500;
-const BUTTERWORTH_Q_DB = -3;
 
 /** An external clock jitters by less than this, which must not interrupt the echoes. */
 const BPM_TOLERANCE = 0.5;
@@ -22,11 +20,8 @@ export function getEchoSeconds(bpm) {
 export function createEcho(nodes, input, { bpm: initialBpm, gain }) {
   let currentBpm = initialBpm;
   const gate = input.connect(nodes.createGain());
-  const filter = gate.connect(nodes.createFilter('lowpass', CUTOFF_HZ, BUTTERWORTH_Q_DB));
   const delays = TAP_GAINS.map((_, index) =>
-    filter.connect(
-      nodes.createDelay(getTapSeconds(index, initialBpm), getTapSeconds(index, MIN_BPM))
-    )
+    gate.connect(nodes.createDelay(getTapSeconds(index, initialBpm), getTapSeconds(index, MIN_BPM)))
   );
   const taps = delays.map((delay, index) =>
     delay.connect(nodes.createGain(gain * TAP_GAINS[index]))

@@ -48,7 +48,9 @@ export function createMixGraph(nodes, { tracks, sweepStepCount = SWEEP_STEP_COUN
     masterInput,
     getLaneInput: (track) => lanes[track].input,
 
-    /** Applies the parts of `nextSettings` (see getMixSettings) that differ from the current ones. */
+    /**
+     * Applies the parts of `nextSettings` (see getMixSettings) that differ from the current ones.
+     */
     applySettings(nextSettings) {
       const previousSettings = settings;
       settings = nextSettings;

@@ -12,7 +12,9 @@ const SMOOTHING_TIME_CONSTANT_SECONDS = 0.015;
 /** A smoothed parameter has its new value this long after the change. */
 export const SMOOTHING_SECONDS = 0.15;
 
-/** The native engine truncates a float32 delay to frames. This exceeds its relative rounding error. */
+/**
+ * The native engine truncates a float32 delay to frames. This exceeds its relative rounding error.
+ */
 const DELAY_BIAS_FACTOR = 1 + 2e-7;
 
 /** Returns the `delayTime` that every engine maps to the frame nearest `seconds`. */
@@ -96,7 +98,9 @@ export function createNodeFactory(audioApi, context) {
       return source;
     },
 
-    /** Moves `param` to `value` without zipper noise. Before rendering starts, it sets the value. */
+    /**
+     * Moves `param` to `value` without zipper noise. Before rendering starts, it sets the value.
+     */
     smoothParam(param, value, startTime = getChangeTime()) {
       if (startTime === 0) {
         param.value = value;

@@ -5,8 +5,9 @@ import { createReverb, REVERB_GAIN, REVERB_SECONDS } from './createReverb';
 const REVERB_LEVEL = 0.6;
 const ECHO_LEVEL = 0.5;
 
-/** Keeps kicks and bass fundamentals from muddying the tail. */
+/** Keep bass fundamentals and the highest cymbal partials out of the tail. */
 const LOW_CUT_HZ = 160;
+const HIGH_CUT_HZ = 5500;
 const BUTTERWORTH_Q_DB = -3;
 
 /** Returns how long the send sounds after its input ends. */
@@ -20,9 +21,11 @@ export function createSend(nodes, { laneOutputs, output, bpm }) {
   const sendGains = laneOutputs.map((laneOutput) => laneOutput.connect(nodes.createGain(0)));
   sendGains.forEach((sendGain) => sendGain.connect(input));
 
+  const filteredInput = input.connect(nodes.createFilter('lowpass', HIGH_CUT_HZ, BUTTERWORTH_Q_DB));
+
   const returnGain = REVERB_LEVEL / REVERB_GAIN;
-  const reverb = createReverb(nodes, input);
-  const echo = createEcho(nodes, input, { bpm, gain: ECHO_LEVEL / returnGain });
+  const reverb = createReverb(nodes, filteredInput);
+  const echo = createEcho(nodes, filteredInput, { bpm, gain: ECHO_LEVEL / returnGain });
 
   function createReturn(sources, pan) {
     const bus = nodes.createGain(returnGain);

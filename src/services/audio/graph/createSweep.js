@@ -30,7 +30,7 @@ export function getCyclePhase({ originTime, periodSeconds }, time) {
 export function createSweep(nodes, track) {
   const { max, min } = CUTOFF_RANGES_HZ[track];
   const filter = nodes.createFilter('lowpass', max, RESONANCE_DB);
-  // The native engine always updates a filter once per quantum. A standard engine has to be told to.
+  // The native engine always updates a filter once per quantum. This makes other engines match.
   filter.detune.automationRate = 'k-rate';
   const depth = nodes.createGain(0);
   depth.connect(filter.detune);

@@ -15,6 +15,7 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
   let mixSettings = null;
   let suspension = Promise.resolve();
   let isStartRequested = false;
+  let isSessionActive = false;
 
   const isRunning = () => context?.state === 'running';
 
@@ -25,7 +26,9 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
     player = createVoicePlayer(nodes);
   }
 
-  /** Native parameter and graph queues drain only while the context runs, so settings wait for it. */
+  /**
+   * Native parameter and graph queues drain only while the context runs, so settings wait for it.
+   */
   function applySettings() {
     if (mixSettings && isRunning()) {
       graph.applySettings(mixSettings);
@@ -33,6 +36,7 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
   }
 
   async function suspendContext() {
+    isSessionActive = false;
     await context.suspend();
     player.discardVoices();
     graph.reset();
@@ -53,10 +57,12 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
   async function start() {
     isStartRequested = true;
     await suspension;
-    if (isRunning()) {
+    // The system can resume the context after an interruption, so its state alone is not enough.
+    if (isSessionActive && isRunning()) {
       return;
     }
     await audioSession.activate();
+    isSessionActive = true;
     if (!context) {
       createContext();
     }

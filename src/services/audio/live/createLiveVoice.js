@@ -79,7 +79,9 @@ export function createLiveVoice(nodes, voice, { destination, reserveCommands }) 
       return isUnchanged || applyVoice(nextVoice, changeFrame);
     },
 
-    /** Frees the sample copies without waiting for garbage collection. The voice must have finished. */
+    /**
+     * Frees the sample copies without waiting for garbage collection. The voice must have finished.
+     */
     freeBuffers() {
       if (!reserveCommands(sourcesBySegment.size)) {
         return false;

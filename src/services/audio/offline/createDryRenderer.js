@@ -6,7 +6,8 @@ import { getSoundingSegments, getStopFrame } from '../voices/voice';
 
 /**
  * The limits of one context. The native engine hangs at 1,024 graph events, of which a source takes
- * at most four, spends time on sources that have not started, and copies the sample for each source.
+ * at most four, spends time on sources that have not started, and copies the sample for each
+ * source.
  */
 const MAX_SOURCE_COUNT = 96;
 const MAX_COPIED_FRAME_COUNT = 2000000;
@@ -16,7 +17,9 @@ const MAX_VOICE_COUNT_PER_ENVELOPE = 12;
 
 const MIN_TRIMMED_FRAME_COUNT = 4096;
 
-/** Returns how many frames of its buffer `segment` needs before `endFrame`, as one of a few sizes. */
+/**
+ * Returns how many frames of its buffer `segment` needs before `endFrame`, as one of a few sizes.
+ */
 function getUsedFrameCount(voice, segment, endFrame) {
   if (segment.loop) {
     return segment.buffer.length;
@@ -27,6 +30,9 @@ function getUsedFrameCount(voice, segment, endFrame) {
 }
 
 function isWithinLimits(voices, startFrame, endFrame) {
+  if (voices.length > MAX_SOURCE_COUNT) {
+    return false;
+  }
   const frameCounts = voices.flatMap((voice) =>
     getSoundingSegments(voice, startFrame, endFrame).map((segment) =>
       getUsedFrameCount(voice, segment, endFrame)
@@ -51,7 +57,9 @@ function splitIntoBatches(allVoices, startFrame, endFrame) {
   ];
 }
 
-/** Groups voices that never overlap. Each group shares one GainNode, the costliest part of a voice. */
+/**
+ * Groups voices that never overlap. Each group shares one GainNode, the costliest part of a voice.
+ */
 function groupByEnvelope(voices) {
   const groups = [];
   for (const voice of voices) {
@@ -76,7 +84,9 @@ function groupByEnvelope(voices) {
 export function createDryRenderer(audioApi, renderQueue) {
   const trimmedBuffers = new Map();
 
-  /** Returns the first `frameCount` frames of `buffer`, which are cheaper to copy than all of it. */
+  /**
+   * Returns the first `frameCount` frames of `buffer`, which are cheaper to copy than all of it.
+   */
   function getTrimmedBuffer(nodes, buffer, frameCount) {
     if (!trimmedBuffers.has(buffer)) {
       trimmedBuffers.set(buffer, { [buffer.length]: buffer });

@@ -40,7 +40,10 @@ export function createRenderQueue(signal) {
   return {
     throwIfStopped,
 
-    /** `buildContext()` returns { context } and anything else to retain. Resolves to the AudioBuffer. */
+    /**
+     * `buildContext()` returns { context } and anything else to retain. Resolves to the
+     * AudioBuffer.
+     */
     async render(buildContext) {
       const admission = lastAdmission.then(() => admitRender(buildContext));
       lastAdmission = Promise.allSettled([admission]);

@@ -9,7 +9,10 @@ import { yieldToEventLoop } from './createRenderQueue';
 
 const MAX_EVENT_COUNT_PER_TURN = 600;
 
-/** Returns the frames of `stepCount` steps of `sectionIds`. Each comes from its step, so none drifts. */
+/**
+ * Returns the frames of `stepCount` steps of `sectionIds`. Each comes from its step, so none
+ * drifts.
+ */
 export function createTimeline(jam, sectionIds, stepCount) {
   const getFrame = (step) => getFrameCount(step * getStepSeconds(jam.bpm));
   const segments = createSegments(jam, sectionIds, stepCount);

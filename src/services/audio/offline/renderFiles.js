@@ -34,7 +34,9 @@ function getSliceRange(plan, startFrame) {
   };
 }
 
-/** Returns the left and right samples of a slice without its pre-roll. A null `buffer` is silence. */
+/**
+ * Returns the left and right samples of a slice without its pre-roll. A null `buffer` is silence.
+ */
 function getChannels(buffer, { firstFrame, startFrame, endFrame }, totalFrameCount) {
   const frameCount = Math.min(endFrame, totalFrameCount) - startFrame;
   const offset = startFrame - firstFrame;
@@ -98,8 +100,9 @@ async function renderFile(renderer, plan, sounds, onSlice) {
 
 /**
  * Renders `files`, a list of { track, tracks }, one after another and all of equal length. Each is
- * the mix of its `tracks`. A slice takes two stages, because one native context holds too few voices
- * for a slice and its pre-roll: each lane's voices first, and then their sums through the effects.
+ * the mix of its `tracks`. A slice takes two stages, because one native context holds too few
+ * voices for a slice and its pre-roll: each lane's voices first, and then their sums through the
+ * effects.
  */
 export async function renderFiles({ audioApi, sampleCache }, options) {
   const { jam, files, signal, onSlice } = options;

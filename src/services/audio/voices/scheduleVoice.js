@@ -15,7 +15,9 @@ export function scheduleFades(envelope, voice, fromFrame, originFrame = 0) {
   }
 }
 
-/** Schedules the level and the fades of `voice` on the GainNode `envelope`, which others may share. */
+/**
+ * Schedules the level and the fades of `voice` on the GainNode `envelope`, which others may share.
+ */
 export function scheduleEnvelope(envelope, voice, originFrame) {
   const firstFrame = Math.max(voice.startFrame, originFrame);
   // An event applies from the frame after its biased time, so the level is set one frame early.

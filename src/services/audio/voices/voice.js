@@ -27,7 +27,9 @@ function createPitchedSegments(sound, pitch, startFrame) {
   return createSampleSegments(sample, playbackRate, startFrame);
 }
 
-/** Returns the frame at which a note that ends at `endFrame` is released. A drum plays to its end. */
+/**
+ * Returns the frame at which a note that ends at `endFrame` is released. A drum plays to its end.
+ */
 export function getReleaseFrame({ track, startFrame }, endFrame) {
   return track === 'rhythm' ? Infinity : Math.max(endFrame, startFrame);
 }

@@ -7,7 +7,9 @@ import { createDelay, createNode, createSource } from './nativeModelNodes';
 const QUEUE_CAPACITY = 1023;
 const QUANTUM_SECONDS = RENDER_QUANTUM_FRAME_COUNT / SAMPLE_RATE;
 
-/** A device renders several quanta at once. Its queues drain, and its clock moves, only that often. */
+/**
+ * A device renders several quanta at once. Its queues drain, and its clock moves, only that often.
+ */
 const CALLBACK_INTERVAL_MS = 16;
 
 const getTargetNodes = (node) => [...node.outputs].map((target) => target.owner ?? target);

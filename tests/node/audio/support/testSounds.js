@@ -5,7 +5,9 @@ import { createRange } from '../../../../src/utils/math';
 
 const { exp, min, PI, sin } = Math;
 
-/** The sound indexes of the pitched tracks. The loop of each sustaining sound holds whole cycles. */
+/**
+ * The sound indexes of the pitched tracks. The loop of each sustaining sound holds whole cycles.
+ */
 export const SINE_SOUND = 0;
 export const PLUCK_SOUND = 1;
 export const BRIGHT_SOUND = 2;
