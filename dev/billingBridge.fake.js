@@ -102,6 +102,12 @@ export function createFakeBillingBridge({ isOwned = false } = {}) {
       isReachable = nextIsReachable;
     },
     approvePendingPurchase: () => changePurchaseState('pending', 'purchased'),
+    /** As in the real stores, a declined purchase disappears without an event. */
+    declinePendingPurchase() {
+      if (purchase?.state === 'pending') {
+        purchase = null;
+      }
+    },
     refundPurchase: () => changePurchaseState('purchased', 'revoked'),
     getStoredPurchase: () => purchase,
   };

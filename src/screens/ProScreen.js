@@ -24,8 +24,10 @@ export default function ProScreen({ navigation, route }) {
   const nextRoute = route.params?.nextRoute;
 
   useEffect(() => {
-    proStore.getState().loadPrice();
-    return proStore.getState().dismissRestoreNotice;
+    const { loadPrice, refresh, dismissNotice } = proStore.getState();
+    loadPrice();
+    refresh();
+    return dismissNotice;
   }, [proStore]);
 
   useEffect(() => {

@@ -101,6 +101,27 @@ test('a pending purchase is explained, and continues to Export once approved', a
   expect(getRouteName()).toBe('Export');
 });
 
+test('a purchase that is still pending shows again when the screen reopens', async () => {
+  const app = await tapExport((billing) => billing.setOutcome('pending'));
+  await pressControl(BUY_LABEL);
+  await pressControl('Close');
+
+  await app.navigateTo('Pro');
+
+  expect(getButton('Waiting for approval')).toBeDisabled();
+});
+
+test('a purchase that was declined while pending can be bought again', async () => {
+  const app = await tapExport((billing) => billing.setOutcome('pending'));
+  await pressControl(BUY_LABEL);
+  await pressControl('Close');
+  app.services.billing.declinePendingPurchase();
+
+  await app.navigateTo('Pro');
+
+  expect(getButton(BUY_LABEL)).toBeEnabled();
+});
+
 test('Restore shows its progress', async () => {
   const { services } = await tapExport();
   services.billing.setOutcome('delay');

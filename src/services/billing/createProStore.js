@@ -140,12 +140,8 @@ export function createProStore({ billing, fileStore, clock, showToast }) {
         await applyOwnership(result);
       },
 
-      /** Clears 'nothingToRestore'. A pending purchase stays until the store settles it. */
-      dismissRestoreNotice() {
-        if (get().notice === 'nothingToRestore') {
-          set({ notice: null });
-        }
-      },
+      /** No store reports a declined approval, so a pending notice must not last for ever. */
+      dismissNotice: () => set({ notice: null }),
 
       dispose: () => unsubscribe?.(),
     };
