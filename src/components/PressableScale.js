@@ -12,6 +12,8 @@ export default function PressableScale({
   role = 'button',
   disabled = false,
   pressedScale = 0.94,
+  onPress,
+  onLongPress,
   style,
   ...pressableProps
 }) {
@@ -19,9 +21,10 @@ export default function PressableScale({
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  function handlePressIn() {
+  // A screen reader activates a control without pressing in, so the activation records it.
+  function handleActivation(callback) {
     recordPressedControl(controlRef);
-    scale.set(withSpring(pressedScale, SPRING_CONFIG));
+    callback?.();
   }
 
   return (
@@ -31,7 +34,9 @@ export default function PressableScale({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPressIn={handlePressIn}
+      onPress={() => handleActivation(onPress)}
+      onLongPress={onLongPress && (() => handleActivation(onLongPress))}
+      onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
       style={[style, disabled && styles.disabled, scaleStyle]}
     />

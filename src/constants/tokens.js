@@ -20,7 +20,7 @@ export const palette = {
   midiChannel: '#448aff',
   error: '#ff7a8a',
   /** An upper bound for the luminance of an empty cell. Note contrast is measured against it. */
-  lightestCell: '#33334a',
+  lightestCell: '#35374f',
 };
 
 export const trackColors = {

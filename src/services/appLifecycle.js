@@ -22,6 +22,7 @@ export function suspendStores(stores) {
 }
 
 export function resumeStores(stores) {
+  stores.playbackStore.getState().resume();
   stores.midiStore.getState().resume();
   stores.proStore.getState().refresh();
 }

@@ -73,7 +73,7 @@ function EffectsColumn({ lane, column }) {
             style={[styles.fill, { height: formatPercent(amount), borderTopColor: color }]}
           />
         )}
-        <LevelMeter track={track} color={setColorAlpha(color, 0.16)} style={styles.meter} />
+        <LevelMeter track={track} color={setColorAlpha(color, 0.55)} style={styles.meter} />
         <Icon size={16} color={amount > 0.8 ? palette.text : color} />
         <View style={styles.pips}>
           {EFFECT_TYPES.map((type) => (
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   fill: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopWidth: 2 },
-  meter: { inset: 0, borderRadius: 0 },
+  meter: { top: 54, bottom: 6, width: 6 },
   pips: { flexDirection: 'row', gap: 2 },
   pip: { width: 3, height: 3, borderRadius: 1.5, backgroundColor: palette.controlStrong },
   selectedPip: { width: 8 },

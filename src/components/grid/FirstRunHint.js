@@ -3,12 +3,13 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useEffect } from 'react';
-import { usePlayback, usePreferences } from '../../contexts/stores';
+import { useEditor, usePlayback, usePreferences } from '../../contexts/stores';
 import Bubble from './Bubble';
 import { useBoard, useGrid } from './GridContext';
 import { getCurrentHint } from './model/hints';
 
-const OPTIONAL_HINT_DURATION_MS = 20000;
+/** Once there are notes under it, a hint also leaves by itself: a player may never need it. */
+const HINT_TIMEOUT_MS = 20000;
 const BUBBLE_HALF_HEIGHT = 18;
 
 function getPlacement(anchor, { lanes, columns }) {
@@ -43,6 +44,7 @@ export default function FirstRunHint({ layout, isCovered }) {
   const hint = usePreferences((state) => getCurrentHint(state.completedHints));
   const isPlaying = usePlayback((state) => state.isPlaying);
   const isHelpOn = useBoard((state) => state.isHelpOn);
+  const isBlank = useEditor(({ jam }) => jam.sections.length === 0);
   const isFocused = useIsFocused();
   const isVisible = hint !== undefined && isFocused && !isCovered && !isHelpOn;
 
@@ -53,12 +55,12 @@ export default function FirstRunHint({ layout, isCovered }) {
   }, [isPlaying, completeHint]);
 
   useEffect(() => {
-    if (!isVisible || hint.isRequired) {
+    if (!isVisible || isBlank) {
       return undefined;
     }
-    const timer = setTimeout(() => completeHint(hint.id), OPTIONAL_HINT_DURATION_MS);
+    const timer = setTimeout(() => completeHint(hint.id), HINT_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isVisible, hint, completeHint]);
+  }, [isVisible, isBlank, hint, completeHint]);
 
   if (!isVisible) {
     return null;

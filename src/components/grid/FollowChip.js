@@ -1,7 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { StyleSheet, View } from 'react-native';
 import { palette, radii } from '../../constants/tokens';
-import { usePlayback } from '../../contexts/stores';
 import AppText from '../AppText';
 import PressableScale from '../PressableScale';
 import { useGrid, useViewport } from './GridContext';
@@ -10,9 +9,8 @@ import { RULER_HEIGHT } from './model/boardLayout';
 /** Returns the view to playback after a touch stopped it. It lies on the ruler, over no cell. */
 export default function FollowChip({ layout }) {
   const { viewportStore, getFollowMode } = useGrid();
-  const isPlaying = usePlayback((state) => state.isPlaying);
   const isStill = useViewport((state) => state.mode === 'still');
-  if (!isPlaying || !isStill) {
+  if (!isStill) {
     return null;
   }
   const { left, width } = layout.columns.effects;

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Fragment, memo, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { usePlayback } from '../../contexts/stores';
 import { useDeviceLayout } from '../../hooks/useDeviceLayout';
 import Callout from './Callout';
 import EffectsColumn from './EffectsColumn';
@@ -14,6 +16,20 @@ import Playhead from './Playhead';
 import RowLegend from './RowLegend';
 import Ruler from './Ruler';
 import TouchedNote from './TouchedNote';
+
+function PlaybackOverlay({ layout }) {
+  const isPlaying = usePlayback((state) => state.isPlaying);
+  const isFocused = useIsFocused();
+  if (!isPlaying || !isFocused) {
+    return null;
+  }
+  return (
+    <>
+      <Playhead layout={layout} />
+      <FollowChip layout={layout} />
+    </>
+  );
+}
 
 const BoardContent = memo(function BoardContent({ layout, onOpenSheet }) {
   const { viewportStore } = useGrid();
@@ -41,8 +57,7 @@ const BoardContent = memo(function BoardContent({ layout, onOpenSheet }) {
         <LanePreview key={preview.track} preview={preview} layout={layout} />
       ))}
       <TouchedNote />
-      <Playhead layout={layout} />
-      <FollowChip layout={layout} />
+      <PlaybackOverlay layout={layout} />
     </>
   );
 });

@@ -30,7 +30,7 @@ const MemoizedPath = memo(function MemoizedPath(pathProps) {
 });
 
 const NoteLabel = memo(function NoteLabel({ text, left, top, width, height }) {
-  const fontSize = Math.min(12, height * 0.56, (width * 1.2) / Math.max(2, text.length));
+  const fontSize = Math.min(12, height * 0.56, (width * 1.04) / Math.max(2, text.length));
   return (
     <Text
       allowFontScaling={false}

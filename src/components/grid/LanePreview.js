@@ -5,12 +5,13 @@ import Animated from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { TRACK_ICONS } from '../../constants/icons';
 import { TRACK_LABELS } from '../../constants/labels';
-import { ROW_COUNTS } from '../../constants/music';
-import { radii, trackColors } from '../../constants/tokens';
+import { ROW_COUNTS, STEPS_PER_BEAT } from '../../constants/music';
+import { palette, radii, trackColors } from '../../constants/tokens';
 import { useEditor } from '../../contexts/stores';
 import { getSilenceReason } from '../../music/jam';
 import { getNoteColor } from '../../music/noteColors';
 import { setColorAlpha } from '../../utils/color';
+import { createRange } from '../../utils/math';
 import PressableScale from '../PressableScale';
 import { appendPath, createLine } from './drawing/paths';
 import { useGrid, useViewport } from './GridContext';
@@ -35,9 +36,13 @@ const PreviewPage = memo(function PreviewPage({ track, stepWidth, height, ...pag
     const length = Math.max(0.1, note.lengthSteps * stepWidth - 2 * NOTE_INSET);
     appendPath(paths, getNoteColor(jamKey, note), createLine(x, y, length, 0));
   }
+  const beatLines = createRange(page.stepCount / STEPS_PER_BEAT)
+    .map((beat) => createLine(beat * STEPS_PER_BEAT * stepWidth + 0.5, 0, 0, height))
+    .join('');
   return (
     <Animated.View style={[styles.page, pageStyle]}>
       <Svg width={page.stepCount * stepWidth} height={height}>
+        <Path d={beatLines} stroke={palette.border} />
         {[...paths].map(([color, path]) => (
           <Path
             key={color}

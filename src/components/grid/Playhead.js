@@ -4,6 +4,7 @@ import { palette } from '../../constants/tokens';
 import { createGlow } from '../../utils/color';
 import { useGrid, useViewport } from './GridContext';
 import { RULER_HEIGHT } from './model/boardLayout';
+import PlayheadClock from './PlayheadClock';
 import { usePlayingOffset } from './usePlayingOffset';
 
 const LINE_WIDTH = 2;
@@ -26,7 +27,12 @@ export default function Playhead({ layout }) {
   });
 
   const extent = layout.hasPreviewRow ? { height: layout.lanes[0].height } : { bottom: 0 };
-  return <Animated.View testID="playhead" style={[styles.line, { left }, extent, positionStyle]} />;
+  return (
+    <>
+      <PlayheadClock />
+      <Animated.View testID="playhead" style={[styles.line, { left }, extent, positionStyle]} />
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

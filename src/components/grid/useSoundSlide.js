@@ -51,7 +51,10 @@ export function useSoundSlide(track) {
     touchHandlers: {
       onTouchStart: trackTouch,
       onTouchMove: trackTouch,
-      onTouchEnd: endSlide,
+      onTouchEnd(event) {
+        trackTouch(event);
+        endSlide();
+      },
       onTouchCancel: endSlide,
     },
   };

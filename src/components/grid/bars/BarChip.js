@@ -32,7 +32,7 @@ export default function BarChip({
       style={[styles.chip, children && styles.padded, { backgroundColor }, style]}
       {...buttonProps}
     >
-      {Icon && <Icon size={20} color={color} />}
+      {Icon && <Icon size={20} color={color} style={styles.icon} />}
       {children}
       <HelpLabel style={styles.helpLabel}>{helpText}</HelpLabel>
     </HoldableButton>
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   padded: { paddingHorizontal: 12 },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
   helpLabel: { top: TOUCH_TARGET_SIZE + space.xs, left: 0, right: 0 },
 });

@@ -3,11 +3,16 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { StyleSheet, View } from 'react-native';
 import { space, TOUCH_TARGET_SIZE } from '../../../constants/tokens';
 import { useEditor } from '../../../contexts/stores';
+import { useDeviceLayout } from '../../../hooks/useDeviceLayout';
 import BarChip, { BarText } from './BarChip';
+
+/** In a narrower window the name needs the icon's room. */
+const MIN_ICON_WINDOW_WIDTH = 360;
 
 /** The jam's name, which opens the Library. The Plugin view has no library, so there it is text. */
 export default function JamChip({ isPlugin }) {
   const navigation = useNavigation();
+  const { width } = useDeviceLayout();
   const name = useEditor(({ jam }) => jam.name);
   const text = <BarText style={styles.name}>{name}</BarText>;
   if (isPlugin) {
@@ -17,7 +22,7 @@ export default function JamChip({ isPlugin }) {
     <BarChip
       label={`Jams, ${name} is open`}
       helpText="Jams"
-      icon={LayoutGrid}
+      icon={width >= MIN_ICON_WINDOW_WIDTH ? LayoutGrid : null}
       onPress={() => navigation.navigate('Library')}
       style={styles.chip}
     >

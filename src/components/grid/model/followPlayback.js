@@ -20,7 +20,7 @@ export function followPlayback({ viewportStore, editorStore, playbackStore, getF
   }
 
   function handleStep({ sectionId, sectionStep }) {
-    if (!playbackStore.getState().isPlaying || viewport.isHeld()) {
+    if (viewport.isHeld()) {
       return;
     }
     if (sectionId === queuedSectionId && sectionStep === 0) {

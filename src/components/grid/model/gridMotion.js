@@ -13,13 +13,11 @@ import { ACCENT_VELOCITY, getNoteVelocity } from '../../../music/noteEvents';
 import { getEndStep, getTrackNotes } from '../../../music/notes';
 import { getSection } from '../../../music/sections';
 
-/** The playhead is aimed this far ahead, so it keeps moving through a stall of JavaScript. */
-const PLAYHEAD_HORIZON_MS = 600;
 const METER_ATTACK_MS = 70;
 const METER_RELEASE_MS = 450;
 const SUSTAIN_LEVEL_RATIO = 0.6;
 
-/** The playhead and meters carry information, so they also move under Reduce Motion. */
+/** Meters and fades carry information, so they also run under Reduce Motion. */
 function createTiming(toValue, duration, easing = Easing.linear) {
   return withTiming(toValue, { duration, easing, reduceMotion: ReduceMotion.Never });
 }
@@ -27,6 +25,8 @@ function createTiming(toValue, duration, easing = Easing.linear) {
 /** Creates the shared values that move the Grid on the UI thread, with no React render. */
 export function createGridMotion() {
   return {
+    /** { position, epochMs, stepMs } of the last step that was heard, or null while stopped. */
+    playAnchor: makeMutable(null),
     /** The timeline step that is heard now. */
     playPosition: makeMutable(0),
     /** { sectionId, startStep, beat } of the playing segment, or null while stopped. */
@@ -84,25 +84,11 @@ function showSoundingNotes(motion, jam, track, notes, sectionStep) {
 
 /** Drives `motion` from the steps that are heard. Returns a function that stops it. */
 export function animatePlayback({ motion, editorStore, playbackStore }) {
-  let previousStep = null;
-
-  function aimPlayhead(step) {
-    const { getPosition, getStepSeconds } = playbackStore.getState();
-    const position = getPosition();
-    if (previousStep !== step - 1) {
-      motion.playPosition.set(Math.max(0, position));
-    }
-    previousStep = step;
-    const horizonSteps = PLAYHEAD_HORIZON_MS / 1000 / getStepSeconds();
-    motion.playPosition.set(createTiming(position + horizonSteps, PLAYHEAD_HORIZON_MS));
-  }
-
   function handleStep({ step, sectionId, sectionStep }) {
     const { jam } = editorStore.getState();
-    if (!playbackStore.getState().isPlaying) {
-      return;
-    }
-    aimPlayhead(step);
+    const { getPosition, getStepSeconds } = playbackStore.getState();
+    const stepMs = getStepSeconds() * 1000;
+    motion.playAnchor.set({ position: getPosition(), epochMs: Date.now(), stepMs });
     const beat = Math.floor(sectionStep / STEPS_PER_BEAT);
     motion.playingSegment.set({ sectionId, startStep: step - sectionStep, beat });
     const section = getSection(jam, sectionId);
@@ -114,7 +100,7 @@ export function animatePlayback({ motion, editorStore, playbackStore }) {
   }
 
   function resetMotion() {
-    previousStep = null;
+    motion.playAnchor.set(null);
     motion.playPosition.set(Math.max(0, playbackStore.getState().getPosition()));
     motion.playingSegment.set(null);
   }

@@ -1,10 +1,7 @@
-/**
- * First-run hints, in the order they appear. `id` is the gesture that completes one. The first two
- * wait for their gesture; the others also leave after a while, since a player may never need them.
- */
+/** First-run hints, in the order they appear. `id` is the gesture that completes one. */
 export const HINTS = [
-  { id: 'tap', text: 'Tap to paint a note', anchor: 'cells', isRequired: true },
-  { id: 'play', text: 'Press play to start the loop', anchor: 'topBar', isRequired: true },
+  { id: 'tap', text: 'Tap to paint a note', anchor: 'cells' },
+  { id: 'play', text: 'Press play to start the loop', anchor: 'topBar' },
   { id: 'drag', text: 'Drag right for a long note', anchor: 'cells' },
   { id: 'doubleTap', text: 'Double-tap a note to accent it', anchor: 'cells' },
   { id: 'holdLane', text: 'Hold a lane’s icon for sounds', anchor: 'controls' },
