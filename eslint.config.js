@@ -40,5 +40,5 @@ module.exports = defineConfig([
     files: ['**/*.config.js', 'scripts/**', 'bench/**', 'e2e/**', 'tests/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  { files: ['tests/**', 'bench/app/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createDeviceAudioEngine } from '../src/services/audio/createDeviceAudioEngine';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import { createClipboard } from '../src/services/sharing/createClipboard';
+import { createFakeAudioEngine } from './audioEngine.fake';
 import { createFakeBilling } from './billing.fake';
 import { createBrowserFilePicker } from './createBrowserFilePicker';
 import { createBrowserFileStore } from './createBrowserFileStore';
@@ -13,7 +14,10 @@ import { createFakeMidiPort } from './midiPort.fake';
 function createBrowserServices() {
   const fileStore = createBrowserFileStore();
   return createFakeServices({
-    audioEngine: createDeviceAudioEngine(),
+    // A test that controls time needs an audio clock that follows the page's clock.
+    audioEngine: globalThis.tonetileTestOptions?.isAudioFake
+      ? createFakeAudioEngine()
+      : createDeviceAudioEngine(),
     clipboard: createClipboard(),
     createId: randomUUID,
     filePicker: createBrowserFilePicker(),

@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { AppState, Dimensions } from 'react-native';
 import App from '../../App';
 import { createFakeServices } from '../../dev/createFakeServices';
@@ -16,13 +17,23 @@ export const WINDOW_SIZES = {
 /** The height that the bars and system insets take from the Grid's board, near enough. */
 const BARS_HEIGHT = 120;
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+// Reanimated unregisters an unmounted frame callback on a timer, which must run before the next test.
+afterEach(async () => {
+  cleanup();
+  await advanceTime(50);
+});
+
 /** Runs timers, promises and renders for `durationMs` of fake time. */
 export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Jest has no layout engine, so this reports the size of the Grid's board. */
-function layOutBoard() {
+export function layOutBoard() {
   const { width, height } = Dimensions.get('window');
   const board = screen.queryByTestId('grid-board', { includeHiddenElements: true });
   if (board) {
@@ -66,7 +77,6 @@ export async function renderApp({
   jam,
   preferences,
 } = {}) {
-  jest.useFakeTimers();
   const appStateListeners = new Set();
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
@@ -74,10 +84,16 @@ export async function renderApp({
   });
   setWindowSize(size);
   const services = createFakeServices(overrides);
-  const { unmount } = render(<App services={services} />);
+  const handleCommit = jest.fn();
+  const { unmount } = render(
+    <Profiler id="app" onRender={handleCommit}>
+      <App services={services} />
+    </Profiler>
+  );
   await advanceTime(0);
   await advanceTime(100);
-  const { stores } = screen.UNSAFE_getByType(StoreProviders).props;
+  const getStores = () => screen.UNSAFE_getByType(StoreProviders).props.stores;
+  const stores = getStores();
   const navigationRef = screen.UNSAFE_getByType(NavigationContainer).props.ref;
   if (preferences) {
     act(() => stores.preferencesStore.getState().setPreferences(preferences));
@@ -93,7 +109,8 @@ export async function renderApp({
     services,
     stores,
     unmount,
-    getJam: () => stores.editorStore.getState().jam,
+    getJam: () => getStores().editorStore.getState().jam,
+    getCommitCount: () => handleCommit.mock.calls.length,
     getRouteName: () => navigationRef.getCurrentRoute().name,
     async navigateTo(routeName, params) {
       act(() => navigationRef.navigate(routeName, params));
