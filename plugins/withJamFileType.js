@@ -7,7 +7,6 @@ const INFO_PLIST_ENTRIES = {
     {
       UTTypeIdentifier: uti,
       UTTypeDescription: TYPE_NAME,
-      // A type that conforms to public.json is previewed as text instead of offered to its owner.
       UTTypeConformsTo: ['public.data', 'public.content'],
       UTTypeTagSpecification: {
         'public.filename-extension': [extension],

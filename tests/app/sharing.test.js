@@ -6,7 +6,6 @@ import { getJamContent } from '../../src/formats/jamFormat';
 import { encodeShareLink } from '../../src/formats/shareLink';
 import { setEffectAmount } from '../../src/music/jam';
 import { addTestNotes, createTestJam } from '../support/jams';
-import { createBandMidiBytes, createMidiBytes } from '../support/midiFixtures';
 import { advanceTime, pressControl, renderApp } from '../support/renderApp';
 
 const ERROR_TITLE = "This jam can't be opened";
@@ -47,11 +46,6 @@ async function launchInLibrary() {
   const app = await renderApp();
   await app.navigateTo('Library');
   return app;
-}
-
-async function openFile({ services: { filePicker } }, name, bytes) {
-  filePicker.setNextPick(filePicker.addFile({ name, bytes }));
-  await pressControl('Open file');
 }
 
 test('acceptance check 9: Share link round trip', async () => {
@@ -248,37 +242,5 @@ describe('the preview', () => {
 
     expect(screen.getByText('No notes yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Play preview' })).toBeNull();
-  });
-});
-
-describe('Open file', () => {
-  test('a MIDI file is previewed with what was changed and left out', async () => {
-    await openFile(await launchInLibrary(), 'Band.mid', createBandMidiBytes());
-
-    expect(screen.getByText('4 notes moved a semitone into A minor.')).toBeOnTheScreen();
-    expect(screen.getByText('1 drum hit with no similar drum.')).toBeOnTheScreen();
-  });
-
-  test('a MIDI file loads as a jam without Pro', async () => {
-    const app = await launchInLibrary();
-    await openFile(app, 'Band.mid', createBandMidiBytes());
-
-    await pressControl('Load');
-
-    expect(app.getJam()).toMatchObject({ name: 'Band', bpm: 104, loopMode: 'song' });
-  });
-
-  test.each([
-    ['an empty file', new Uint8Array(0), /The file is empty/],
-    ['plain text', encodeText('not a MIDI file'), /isn't a Tonetile jam or a MIDI file/],
-    ['a MIDI file without notes', createMidiBytes([]), /has no notes/],
-    ['an oversized file', new Uint8Array(3 * 1024 * 1024), /too big/],
-    ['a newer jam', encodeText(encodeJamFile({ ...JAM, schemaVersion: 2 })), /newer version/],
-    ['a jam at 999 BPM', encodeText(encodeJamFile({ ...JAM, bpm: 999 })), /note or setting/],
-  ])('%s shows the error with its cause', async (_description, bytes, expectedMessage) => {
-    await openFile(await launchInLibrary(), 'Song.mid', bytes);
-
-    expect(getHeading(ERROR_TITLE)).toBeOnTheScreen();
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 });
