@@ -58,11 +58,11 @@ test('a drag of the tempo slider is undone in one step', async ({ app, page }) =
 
 test('the held finger slides through the sounds, and the strip follows', async ({ app, page }) => {
   await app.launch();
-  const start = await app.getCenter(app.getControl('Melody lane'));
+  const start = await app.getCenter(app.getControl('Bass lane'));
   await app.touchscreen.pressFingers(start);
   await expect(page.getByText('Preview')).toBeVisible();
 
-  await app.touchscreen.moveFingers([start], [{ ...start, x: start.x + 300 }]);
+  await app.touchscreen.moveFingers([start], [{ ...start, y: start.y - 300 }]);
   await app.touchscreen.releaseFingers();
 
   await expect(page.getByRole('radio').first()).not.toBeInViewport();

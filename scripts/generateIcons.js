@@ -55,7 +55,7 @@ function drawTile({ column, row, width = 1, height = 1, radius = TILE_RADIUS }, 
 
 /** A note head has a tight corner under its stem, which joins the two. */
 function drawMarkTile(tile, fill) {
-  const stemCorner = { column: tile.column + 1, row: tile.row };
+  const stemCorner = { column: tile.column + 0.7, row: tile.row, width: 1.3, height: 1.3 };
   return drawTile(tile, fill) + (tile.radius ? drawTile(stemCorner, fill) : '');
 }
 

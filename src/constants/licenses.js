@@ -84,7 +84,6 @@ export const CREDITS = [
   createCredit('colord', ['colord'], ['Copyright (c) 2020 Vlad Shilov']),
   createCredit('fflate', ['fflate'], ['Copyright (c) 2026 Arjun Barrett']),
   createCredit('js-base64', ['js-base64'], ['Copyright (c) 2014, Dan Kogai'], ['BSD-3-Clause']),
-  createCredit('midi-file', ['midi-file'], ['Copyright © 2016 Carter Thaxton']),
   createCredit(
     'pako',
     ['pako'],

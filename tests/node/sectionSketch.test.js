@@ -29,3 +29,10 @@ test('notes past the end of the section are not drawn', () => {
 
   expect(getFirstSketch(setSectionLength(jam, 0, 8))).toEqual([]);
 });
+
+test('a note that crosses the end of the section is cut there', () => {
+  const crossingJam = createTestJam({ notes: [{ step: 4, lengthSteps: 10 }] });
+  const fittingJam = createTestJam({ gridLength: 8, notes: [{ step: 4, lengthSteps: 4 }] });
+
+  expect(getFirstSketch(setSectionLength(crossingJam, 0, 8))).toEqual(getFirstSketch(fittingJam));
+});

@@ -1,4 +1,6 @@
-import { ROW_COUNTS, TRACKS } from '../../../constants/music';
+import { GRID_LENGTHS, ROW_COUNTS, TRACKS } from '../../../constants/music';
+import { mapTracks } from '../../../music/jam';
+import { createRange } from '../../../utils/math';
 import { memoizeByIdentity } from '../../../utils/memoize';
 
 /** A tile is too small for every cell, so notes are resampled to these lines and columns. */
@@ -11,16 +13,38 @@ const LINE_PITCH = COLUMN_COUNT / LINE_COUNT;
 export const SKETCH_VIEW_BOX = `0 0 ${COLUMN_COUNT} ${COLUMN_COUNT}`;
 export const SKETCH_STROKE_WIDTH = 0.9;
 
+// The fullest jam has 155,648 notes, so the loop over notes only reads these tables.
+const LINES_BY_ROW = mapTracks((track) =>
+  createRange(ROW_COUNTS[track]).map(
+    (row) => LAST_LINES[track] - Math.floor((row * LINE_COUNTS[track]) / ROW_COUNTS[track])
+  )
+);
+
+/** Returns the bit of the column at each step boundary, rounded to a column by `round`. */
+function createColumnBits(lengthSteps, round) {
+  return createRange(lengthSteps + 1).map(
+    (step) => 1 << round((step * COLUMN_COUNT) / lengthSteps)
+  );
+}
+
+const COLUMN_BITS_BY_LENGTH = Object.fromEntries(
+  GRID_LENGTHS.map((lengthSteps) => [
+    lengthSteps,
+    {
+      startBits: createColumnBits(lengthSteps, Math.floor),
+      endBits: createColumnBits(lengthSteps, Math.ceil),
+    },
+  ])
+);
+
 /** Returns one bit mask of occupied columns per line, from the top. Hidden notes are left out. */
 function getLineMasks({ notes, lengthSteps }) {
   const masks = new Array(LINE_COUNT).fill(0);
-  const columnsPerStep = COLUMN_COUNT / lengthSteps;
-  for (const { track, row, step, lengthSteps: noteSteps } of notes) {
-    if (step < lengthSteps) {
-      const line = LAST_LINES[track] - Math.floor((row * LINE_COUNTS[track]) / ROW_COUNTS[track]);
-      const startColumn = Math.floor(step * columnsPerStep);
-      const endColumn = Math.ceil(Math.min(step + noteSteps, lengthSteps) * columnsPerStep);
-      masks[line] |= (1 << endColumn) - (1 << startColumn);
+  const { startBits, endBits } = COLUMN_BITS_BY_LENGTH[lengthSteps];
+  for (const note of notes) {
+    if (note.step < lengthSteps) {
+      const endBit = endBits[note.step + note.lengthSteps] ?? endBits[lengthSteps];
+      masks[LINES_BY_ROW[note.track][note.row]] |= endBit - startBits[note.step];
     }
   }
   return masks;
