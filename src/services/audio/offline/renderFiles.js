@@ -35,14 +35,14 @@ function getSliceRange(plan, startFrame) {
 }
 
 /**
- * Returns the left and right samples of a slice without its pre-roll. A null `buffer` is silence.
+ * Copies the left and right samples of a slice without its pre-roll. A null `buffer` is silence.
  */
-function getChannels(buffer, { firstFrame, startFrame, endFrame }, totalFrameCount) {
+function copyChannels(buffer, { firstFrame, startFrame, endFrame }, totalFrameCount) {
   const frameCount = Math.min(endFrame, totalFrameCount) - startFrame;
   const offset = startFrame - firstFrame;
   return [0, 1].map((channel) =>
     buffer
-      ? buffer.getChannelData(channel).subarray(offset, offset + frameCount)
+      ? buffer.getChannelData(channel).slice(offset, offset + frameCount)
       : new Float32Array(frameCount)
   );
 }
@@ -67,27 +67,24 @@ async function renderFile(renderer, plan, sounds, onSlice) {
       parts: [...(await previousLanes[index]), ...(await lanes[index])],
     });
     const dryLanes = await Promise.all(tracks.map(getDryLane));
-    const { settings, sweepStepCount } = plan;
-    return renderEffects(renderer, { ...range, dryLanes, settings, sweepStepCount });
+    const { settings, sweepStepCount, totalFrameCount } = plan;
+    const buffer = await renderEffects(renderer, { ...range, dryLanes, settings, sweepStepCount });
+    return { channels: copyChannels(buffer, range, totalFrameCount), startFrame: range.startFrame };
   }
 
   const pendingSlices = [];
 
-  /** The slice stays in `pendingSlices` during `onSlice`, because its buffer owns the samples. */
   async function deliverSlice() {
-    const { range, rendering } = pendingSlices[0];
-    const channels = getChannels(await rendering, range, plan.totalFrameCount);
+    const { channels, startFrame } = await pendingSlices.shift();
     renderer.renderQueue.throwIfStopped();
-    await onSlice(channels, range.startFrame);
-    pendingSlices.shift();
+    await onSlice(channels, startFrame);
   }
 
   let previousLanes = await startDryLanes(plan.firstFrame, 0);
   for (let startFrame = 0; startFrame < plan.totalFrameCount; startFrame += plan.sliceFrameCount) {
     const range = getSliceRange(plan, startFrame);
     const lanes = await startDryLanes(startFrame, range.endFrame);
-    const rendering = deferRejection(renderSlice(previousLanes, lanes, range));
-    pendingSlices.push({ range, rendering });
+    pendingSlices.push(deferRejection(renderSlice(previousLanes, lanes, range)));
     previousLanes = lanes;
     if (pendingSlices.length === MAX_PENDING_SLICE_COUNT) {
       await deliverSlice();
