@@ -16,6 +16,7 @@ import { getSharpCount } from './midi/keySignature';
 import {
   createMetaEvent,
   createTextEvent,
+  createTrackWriter,
   encodeUnsignedInteger,
   writeMidiFile,
 } from './midi/writeMidiFile';
@@ -102,10 +103,10 @@ function createNoteMessages(noteEvents, channelIndex) {
 }
 
 /**
- * Returns a type 1 Standard MIDI File: a conductor track, then one track per audible lane.
- * `sectionIds` repeat over `barCount` bars, which may end in a half bar.
+ * Encodes a MIDI file in steps, so that a caller can yield between them: call `addSegment` with each
+ * of `segments` in order, then `finishFile`. No note crosses the end of its segment.
  */
-export function encodeMidiFile(jam, barCount, sectionIds = getLoopSectionIds(jam, 'song', 0)) {
+export function createMidiFileEncoder(jam, barCount, sectionIds) {
   if (!Number.isInteger(barCount * 2) || barCount <= 0 || barCount > MAX_EXPORT_BAR_COUNT) {
     throw new RangeError(
       `barCount must be a multiple of 0.5 from 0.5 to ${MAX_EXPORT_BAR_COUNT}, received ${barCount}`
@@ -113,16 +114,40 @@ export function encodeMidiFile(jam, barCount, sectionIds = getLoopSectionIds(jam
   }
   const stepCount = barCount * STEPS_PER_BAR;
   const segments = createSegments(jam, sectionIds, stepCount);
-  const noteEvents = getNoteEvents(jam, segments, 0, stepCount);
-  const laneTracks = getAudibleTracks(jam).map((track) => {
+  const conductorWriter = createTrackWriter();
+  conductorWriter.addEvents(createConductorEvents(jam, segments));
+  const lanes = getAudibleTracks(jam).map((track) => {
     const channelIndex = jam.tracks[track].midiChannel - 1;
-    const trackEvents = noteEvents.filter((event) => event.track === track);
-    return createSetupEvents(jam, track, channelIndex).concat(
-      createNoteMessages(trackEvents, channelIndex)
-    );
+    const writer = createTrackWriter();
+    writer.addEvents(createSetupEvents(jam, track, channelIndex));
+    return { track, channelIndex, writer };
   });
-  return writeMidiFile([createConductorEvents(jam, segments), ...laneTracks], {
-    ticksPerBeat: TICKS_PER_BEAT,
-    endTick: convertStepsToTicks(stepCount),
-  });
+
+  return {
+    segments,
+
+    addSegment(segment) {
+      const noteEvents = getNoteEvents(jam, [segment], 0, stepCount);
+      for (const { track, channelIndex, writer } of lanes) {
+        const trackEvents = noteEvents.filter((event) => event.track === track);
+        writer.addEvents(createNoteMessages(trackEvents, channelIndex));
+      }
+    },
+
+    finishFile: () =>
+      writeMidiFile([conductorWriter, ...lanes.map(({ writer }) => writer)], {
+        ticksPerBeat: TICKS_PER_BEAT,
+        endTick: convertStepsToTicks(stepCount),
+      }),
+  };
+}
+
+/**
+ * Returns a type 1 Standard MIDI File: a conductor track, then one track per audible lane.
+ * `sectionIds` repeat over `barCount` bars, which may end in a half bar.
+ */
+export function encodeMidiFile(jam, barCount, sectionIds = getLoopSectionIds(jam, 'song', 0)) {
+  const { segments, addSegment, finishFile } = createMidiFileEncoder(jam, barCount, sectionIds);
+  segments.forEach(addSegment);
+  return finishFile();
 }

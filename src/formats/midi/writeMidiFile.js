@@ -28,25 +28,46 @@ export function createTextEvent(tick, metaType, text) {
   return createMetaEvent(tick, metaType, new TextEncoder().encode(text));
 }
 
-function encodeChunk(id, data) {
-  return [...new TextEncoder().encode(id), ...encodeUnsignedInteger(data.length, 4)].concat(data);
+function encodeChunkHeader(id, dataByteCount) {
+  return [...new TextEncoder().encode(id), ...encodeUnsignedInteger(dataByteCount, 4)];
 }
 
-function encodeTrack(events, endTick) {
-  const data = [];
+const getTotalLength = (parts) => parts.reduce((sum, part) => sum + part.length, 0);
+
+/** Encodes a track in parts. `addEvents` takes { tick, bytes } events, in tick order throughout. */
+export function createTrackWriter() {
+  const parts = [];
   let previousTick = 0;
-  for (const { tick, bytes } of events.concat(createMetaEvent(endTick, META_TYPE.endOfTrack, []))) {
-    data.push(...encodeVariableLength(tick - previousTick), ...bytes);
-    previousTick = tick;
+
+  function addEvents(events) {
+    const data = [];
+    for (const { tick, bytes } of events) {
+      data.push(...encodeVariableLength(tick - previousTick), ...bytes);
+      previousTick = tick;
+    }
+    parts.push(new Uint8Array(data));
   }
-  return encodeChunk(TRACK_CHUNK_ID, data);
+
+  function endTrack(endTick) {
+    addEvents([createMetaEvent(endTick, META_TYPE.endOfTrack, [])]);
+    return [encodeChunkHeader(TRACK_CHUNK_ID, getTotalLength(parts)), ...parts];
+  }
+
+  return { addEvents, endTrack };
 }
 
-/** Returns a type 1 file. A track is a list of { tick, bytes } in tick order, up to `endTick`. */
-export function writeMidiFile(tracks, { ticksPerBeat, endTick }) {
-  const header = [SIMULTANEOUS_FORMAT, tracks.length, ticksPerBeat].flatMap((value) =>
+/** Ends each of `trackWriters` at `endTick` and returns them as a type 1 file. */
+export function writeMidiFile(trackWriters, { ticksPerBeat, endTick }) {
+  const header = [SIMULTANEOUS_FORMAT, trackWriters.length, ticksPerBeat].flatMap((value) =>
     encodeUnsignedInteger(value, 2)
   );
-  const trackChunks = tracks.map((events) => encodeTrack(events, endTick));
-  return new Uint8Array(encodeChunk(HEADER_CHUNK_ID, header).concat(...trackChunks));
+  const trackParts = trackWriters.flatMap((trackWriter) => trackWriter.endTrack(endTick));
+  const parts = [encodeChunkHeader(HEADER_CHUNK_ID, header.length), header, ...trackParts];
+  const file = new Uint8Array(getTotalLength(parts));
+  let offset = 0;
+  for (const part of parts) {
+    file.set(part, offset);
+    offset += part.length;
+  }
+  return file;
 }

@@ -1,8 +1,15 @@
-import { encodeMidiFile } from '../../formats/midiFile';
+import { createMidiFileEncoder } from '../../formats/midiFile';
+import { createPacer } from './createPacer';
 import { writeMix, writeStems } from './writeAudio';
 
-function writeMidi({ jam, sectionIds, barCount }, { write }) {
-  return write(encodeMidiFile(jam, barCount, sectionIds));
+async function writeMidi({ jam, sectionIds, barCount }, job) {
+  const yieldWhenDue = createPacer(job);
+  const { segments, addSegment, finishFile } = createMidiFileEncoder(jam, barCount, sectionIds);
+  for (const [index, segment] of segments.entries()) {
+    await yieldWhenDue(() => job.onProgress({ progress: index / segments.length }));
+    addSegment(segment);
+  }
+  await job.write(finishFile());
 }
 
 /**
