@@ -1,6 +1,12 @@
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { adaptBrowserInput } from './adaptBrowserInput';
 import { createDevServices } from './createDevServices';
 import DevRoot from './panel/DevRoot';
+
+if (Platform.OS === 'web') {
+  adaptBrowserInput();
+}
 
 const services = createDevServices();
 

@@ -3,13 +3,6 @@ import { EXAMPLES } from '../../src/music/examples';
 import { captureAtEverySize } from '../support/capture';
 import { expect } from '../support/fixtures';
 
-/** Ends by cancelling the touch: after a release, Chromium would click the sheet's backdrop. */
-async function holdUntilSheetOpens(app, name) {
-  await app.touchscreen.pressFingers(await app.getCenter(app.getControl(name)));
-  await expect(app.getControl('Close')).toBeVisible();
-  await app.touchscreen.cancelTouches();
-}
-
 async function closeSheet(app) {
   await app.tapControl('Close');
   await expect(app.getControl('Close')).toBeHidden();
@@ -26,13 +19,13 @@ captureAtEverySize('sheets', async ({ app, saveScreenshot }) => {
   await saveScreenshot('sheet-key');
   await closeSheet(app);
 
-  await holdUntilSheetOpens(app, 'Melody lane');
+  await app.holdControl('Melody lane');
   await saveScreenshot('sheet-sound-preview');
   await app.tapControl('Bells', 'radio');
   await saveScreenshot('sheet-sound');
   await closeSheet(app);
 
-  await holdUntilSheetOpens(app, 'Solo Melody');
+  await app.holdControl('Solo Melody');
   await app.tapControl('Channel 5', 'radio');
   await saveScreenshot('sheet-channel');
   await closeSheet(app);
