@@ -161,6 +161,19 @@ describe('loop mode and length', () => {
     expect(getRadio('64')).toBeChecked();
   });
 
+  test('the length stays on its section while the song plays on', async () => {
+    const jam = createTestJam({ bpm: 120, loopMode: 'song', notes: [{}] });
+    const app = await renderApp({ jam: addTestNotes(jam, [{}], B3_SECTION_ID) });
+    await pressControl('Play');
+    await pressControl(/^Sections/);
+    await advanceTime(1500);
+    expect(getTile('B3')).toHaveAccessibleName(/playing/);
+
+    await pressControl('64', 'radio');
+
+    expect(app.getJam().sections.map((section) => section.lengthSteps)).toEqual([64, 16]);
+  });
+
   test('shortening says how many notes it hides', async () => {
     await openNavigator();
 

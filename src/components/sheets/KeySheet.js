@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, space, TOUCH_TARGET_SIZE } from '../../constants/tokens';
-import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { getKeyName } from '../../music/noteNames';
 import BottomSheet from '../BottomSheet';
 import KeyModeControls from '../settings/KeyModeControls';
@@ -11,7 +11,6 @@ import { useKeyEditor } from '../settings/useKeyEditor';
 import SectionPreview from './SectionPreview';
 
 const WIDE_SHEET_WIDTH = 750;
-const MIN_TALL_SCREEN_HEIGHT = 640;
 
 /** The width of both mode controls on one line, at the default text size. */
 const MODE_LINE_WIDTH = 430;
@@ -34,7 +33,7 @@ function KeyRootPicker({ jamKey, isOneRow, onChange }) {
 }
 
 function ScrollingModeControls(controlProps) {
-  const { fontScale } = useDeviceLayout();
+  const { fontScale } = usePageLayout();
   return (
     <ScrollView horizontal style={styles.modeScroller} contentContainerStyle={styles.modeLine}>
       <KeyModeControls
@@ -47,14 +46,13 @@ function ScrollingModeControls(controlProps) {
 }
 
 /**
- * The key controls in a low sheet, so that the notes change color in view. On a low screen the
+ * The key controls in a low sheet, so that the notes change color in view. On a short screen the
  * modes scroll on one line; on a phone's side, where any sheet covers the notes, it draws them.
  */
 export default function KeySheet({ onClose }) {
   const [jamKey, changeKey] = useKeyEditor();
-  const { height } = useDeviceLayout();
+  const { isShortScreen } = usePageLayout();
   const isWide = useColumnCount() > 1;
-  const isLow = height < MIN_TALL_SCREEN_HEIGHT;
   if (!jamKey) {
     return null;
   }
@@ -67,10 +65,10 @@ export default function KeySheet({ onClose }) {
       onClose={onClose}
     >
       <View style={styles.content}>
-        {isLow && isWide && <SectionPreview jamKey={jamKey} />}
+        {isShortScreen && isWide && <SectionPreview jamKey={jamKey} />}
         <View style={styles.controls}>
           <KeyRootPicker jamKey={jamKey} isOneRow={isWide} onChange={changeKey} />
-          {isLow && !isWide ? (
+          {isShortScreen && !isWide ? (
             <ScrollingModeControls jamKey={jamKey} onChange={changeKey} />
           ) : (
             <KeyModeControls jamKey={jamKey} onChange={changeKey} isHorizontal={isWide} />

@@ -18,9 +18,8 @@ function getLengthSummary({ notes, lengthSteps }) {
     : formatCount(lengthSteps / STEPS_PER_BAR, 'bar');
 }
 
-/** Sets the length of the edited section, and says when that hides notes. */
-export default function SectionLengthControl() {
-  const sectionId = useEditor((state) => state.sectionId);
+/** Sets the length of section `sectionId`, and says when that hides notes. */
+export default function SectionLengthControl({ sectionId }) {
   const lengthSteps = useEditor(({ jam }) => jam && getSection(jam, sectionId).lengthSteps);
   const summary = useEditor(({ jam }) => jam && getLengthSummary(getSection(jam, sectionId)));
   const applyEdit = useEditor((state) => state.applyEdit);
@@ -32,7 +31,9 @@ export default function SectionLengthControl() {
         label={title}
         options={GRID_LENGTH_OPTIONS}
         value={lengthSteps}
-        onChange={(value) => applyEdit((jam) => setSectionLength(jam, sectionId, value))}
+        onChange={(value) =>
+          applyEdit((jam) => setSectionLength(jam, sectionId, value), { sectionId })
+        }
       />
     </View>
   );

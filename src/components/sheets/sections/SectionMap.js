@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SECTIONS_PER_BANK } from '../../../constants/music';
 import { fontFamilies, palette } from '../../../constants/tokens';
-import { useEditor, usePlayback } from '../../../contexts/stores';
+import { usePlayback } from '../../../contexts/stores';
 import { getBankLabel, getSectionAddress, getSectionId } from '../../../music/sections';
 import { createRange } from '../../../utils/math';
 import AppText from '../../AppText';
@@ -28,8 +28,14 @@ function AxisLabel({ isCurrent, style, children }) {
  * The 64 sections, one row a bank, in the sizes of `layout`. Holding a tile opens its menu, and
  * while that is open a tap on any tile closes it.
  */
-export default function SectionMap({ layout, hasCopiedSection, onSelect, onAction }) {
-  const editedAddress = getSectionAddress(useEditor((state) => state.sectionId));
+export default function SectionMap({
+  layout,
+  editedSectionId,
+  hasCopiedSection,
+  onSelect,
+  onAction,
+}) {
+  const editedAddress = getSectionAddress(editedSectionId);
   const playTouchTick = usePlayback((state) => state.playTouchTick);
   const [menuSectionId, setMenuSectionId] = useState(null);
   const editedColumn = Math.floor(editedAddress.bank / layout.banksPerColumn);
@@ -58,6 +64,7 @@ export default function SectionMap({ layout, hasCopiedSection, onSelect, onActio
             key={sectionId}
             sectionId={sectionId}
             hasCopiedSection={hasCopiedSection}
+            isEdited={sectionId === editedSectionId}
             hasMenu={sectionId === menuSectionId}
             onSelect={menuSectionId === null ? onSelect : closeMenu}
             onOpenMenu={openMenu}

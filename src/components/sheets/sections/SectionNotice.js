@@ -1,7 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { StyleSheet, View } from 'react-native';
-import { palette, radii, TOUCH_TARGET_SIZE } from '../../../constants/tokens';
+import { palette, radii, space, TOUCH_TARGET_SIZE } from '../../../constants/tokens';
 import { useEditor } from '../../../contexts/stores';
 import { getSectionId, getSectionLabel } from '../../../music/sections';
 import AppText from '../../AppText';
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: palette.inset,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: space.xs },
   undo: { marginRight: -14 },
 });

@@ -39,9 +39,16 @@ const SectionSketch = memo(function SectionSketch({ section }) {
  * One section of the map. It selects its own state, so that playback and edits render only the
  * tiles that change, and it is a plain Pressable, because 64 animated controls mount slowly.
  */
-function SectionTile({ sectionId, hasCopiedSection, hasMenu, onSelect, onOpenMenu, onAction }) {
+function SectionTile({
+  sectionId,
+  isEdited,
+  hasCopiedSection,
+  hasMenu,
+  onSelect,
+  onOpenMenu,
+  onAction,
+}) {
   const section = useEditor((state) => getSectionWithNotes(state.jam, sectionId));
-  const isEdited = useEditor((state) => state.sectionId === sectionId);
   const isPlaying = usePlayback((state) => state.playingSectionId === sectionId);
   const isFilled = section !== null && isSectionFilled(section);
   const label = [
