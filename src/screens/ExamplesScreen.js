@@ -1,12 +1,10 @@
 import CardColumns from '../components/examples/CardColumns';
-import LessonCard from '../components/examples/LessonCard';
-import SongCard from '../components/examples/SongCard';
+import ExampleCard from '../components/examples/ExampleCard';
 import GroupHeading from '../components/GroupHeading';
 import PageScreen from '../components/PageScreen';
 import { useDeviceLayout } from '../hooks/useDeviceLayout';
 import { EXAMPLES } from '../music/examples';
 import { clampNumber } from '../utils/math';
-import { memoizeByIdentity } from '../utils/memoize';
 
 const MAX_PAGE_WIDTH = 1080;
 
@@ -19,40 +17,38 @@ const MAX_LESSON_COLUMN_COUNT = 2;
 const SONGS = EXAMPLES.filter(({ kind }) => kind === 'song');
 const LESSONS = EXAMPLES.filter(({ kind }) => kind === 'lesson');
 
-const getExampleJam = memoizeByIdentity((example) => example.createJam());
-
 /** The bundled songs and lessons. Each one opens in the Import preview. */
 export default function ExamplesScreen({ navigation }) {
-  const { width, fontScale, isTablet } = useDeviceLayout();
+  const { width, fontScale } = useDeviceLayout();
   const countColumns = (columnWidth, maxCount) =>
     clampNumber(Math.floor(width / (columnWidth * fontScale)), 1, maxCount);
 
-  const getCardProps = (example) => ({
-    example,
-    jam: getExampleJam(example),
-    onPress: () =>
-      navigation.navigate('Import', { source: { type: 'example', exampleId: example.id } }),
-  });
+  const renderCard = (example) => (
+    <ExampleCard
+      example={example}
+      onPress={() =>
+        navigation.navigate('Import', { source: { type: 'example', exampleId: example.id } })
+      }
+    />
+  );
 
   return (
     <PageScreen
       title="Examples"
-      subtitle={`${SONGS.length} songs and ${LESSONS.length} lessons to make your own`}
+      subtitle={`${SONGS.length} songs and ${LESSONS.length} lessons to try`}
       maxWidth={MAX_PAGE_WIDTH}
     >
       <GroupHeading>Songs</GroupHeading>
       <CardColumns
         items={SONGS}
         columnCount={countColumns(SONG_COLUMN_WIDTH, MAX_SONG_COLUMN_COUNT)}
-        renderCard={(song) => (
-          <SongCard {...getCardProps(song)} pictureHeight={isTablet ? 130 : 100} />
-        )}
+        renderCard={renderCard}
       />
       <GroupHeading>Lessons</GroupHeading>
       <CardColumns
         items={LESSONS}
         columnCount={countColumns(LESSON_COLUMN_WIDTH, MAX_LESSON_COLUMN_COUNT)}
-        renderCard={(lesson) => <LessonCard {...getCardProps(lesson)} />}
+        renderCard={renderCard}
       />
     </PageScreen>
   );
