@@ -1,9 +1,11 @@
 import { TRACKS } from '../../../constants/music';
+import { createTaskQueue } from '../../../utils/taskQueue';
 import { getFrameCount, SAMPLE_RATE } from '../audioFormat';
 import { createMixGraph } from '../graph/createMixGraph';
 import { createNodeFactory } from '../graph/createNodeFactory';
 import { createVoice } from '../voices/voice';
 import { createVoicePlayer } from './createVoicePlayer';
+import { resumeContext } from './resumeContext';
 
 const SILENT_VOICE_HANDLE = { setEndTime() {}, cancel() {} };
 
@@ -13,18 +15,13 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
   let graph = null;
   let player = null;
   let mixSettings = null;
-  let suspension = Promise.resolve();
-  let isStartRequested = false;
-  let isSessionActive = false;
+  let isStarted = false;
 
-  const isRunning = () => context?.state === 'running';
+  // Native resume() and suspend() calls that overlap can be reordered, or fail on Android.
+  const enqueueTransition = createTaskQueue();
 
-  function createContext() {
-    context = new audioApi.AudioContext({ sampleRate: SAMPLE_RATE });
-    const nodes = createNodeFactory(audioApi, context);
-    graph = createMixGraph(nodes, { tracks: TRACKS });
-    player = createVoicePlayer(nodes);
-  }
+  // The system can stop or resume the context, so neither condition alone is enough.
+  const isRunning = () => isStarted && context.state === 'running';
 
   /**
    * Native parameter and graph queues drain only while the context runs, so settings wait for it.
@@ -35,48 +32,59 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
     }
   }
 
-  async function suspendContext() {
-    isSessionActive = false;
-    await context.suspend();
-    player.discardVoices();
-    graph.reset();
-    await audioSession.deactivate();
+  /** The graph is built last, because starting one of its sources would also start the stream. */
+  async function startContext() {
+    context ??= new audioApi.AudioContext({ sampleRate: SAMPLE_RATE });
+    await resumeContext(context);
+    if (!graph) {
+      const nodes = createNodeFactory(audioApi, context);
+      graph = createMixGraph(nodes, { tracks: TRACKS });
+      player = createVoicePlayer(nodes);
+    }
   }
 
-  function suspend() {
-    isStartRequested = false;
-    if (!context) {
-      return Promise.resolve();
-    }
-    const result = suspendContext();
-    // The caller receives a failure. The next start() only waits for the attempt to end.
-    suspension = Promise.allSettled([result]);
-    return result;
+  function discardSound() {
+    player?.discardVoices();
+    graph?.reset();
+  }
+
+  async function closeContext() {
+    discardSound();
+    await context?.close();
+    context = null;
+    graph = null;
+    player = null;
   }
 
   async function start() {
-    isStartRequested = true;
-    await suspension;
-    // The system can resume the context after an interruption, so its state alone is not enough.
-    if (isSessionActive && isRunning()) {
+    if (isRunning()) {
       return;
     }
+    isStarted = false;
     await audioSession.activate();
-    isSessionActive = true;
-    if (!context) {
-      createContext();
+    try {
+      await startContext();
+    } catch {
+      // An Android stream that failed to open, or lost its device while paused, never starts.
+      await closeContext();
+      await startContext();
     }
-    await context.resume();
-    if (isStartRequested) {
-      applySettings();
-    } else {
-      await suspend();
+    isStarted = true;
+    applySettings();
+  }
+
+  async function suspend() {
+    isStarted = false;
+    if (context) {
+      await context.suspend();
+      discardSound();
+      await audioSession.deactivate();
     }
   }
 
   return {
-    start,
-    suspend,
+    start: () => enqueueTransition(start),
+    suspend: () => enqueueTransition(suspend),
     getCurrentTime: () => context?.currentTime ?? 0,
     stopAllVoices: () => player?.stopAllVoices(),
 

@@ -46,22 +46,23 @@ export function createVoicePlayer(nodes) {
     }
   }
 
-  function updateVoices() {
-    isUpdateRequested = false;
-    clearTimeout(updateTimer);
-    // A context that is not running does not drain its graph queue, and a full one hangs the app.
-    if (nodes.context.state !== 'running') {
-      return;
-    }
+  /** Returns false if the native queue had no room for some of the changes. */
+  function applyChanges() {
     const currentFrame = getCurrentFrame();
     const changeFrame = getChangeFrame();
     pruneVoices(currentFrame);
     allocateVoices(changeFrame);
-    const isComplete = liveVoices.every(({ updateNodes }) =>
-      updateNodes(currentFrame, changeFrame)
-    );
+    return liveVoices.every(({ updateNodes }) => updateNodes(currentFrame, changeFrame));
+  }
+
+  function updateVoices() {
+    isUpdateRequested = false;
+    clearTimeout(updateTimer);
+    // A context that is not running, as during a change of output device, does not drain its graph
+    // queue, and a full one hangs the app. The changes wait for a later update.
+    const isQueueFull = nodes.context.state === 'running' && !applyChanges();
     if (liveVoices.length > 0) {
-      updateTimer = setTimeout(updateVoices, isComplete ? PRUNE_INTERVAL_MS : RETRY_INTERVAL_MS);
+      updateTimer = setTimeout(updateVoices, isQueueFull ? RETRY_INTERVAL_MS : PRUNE_INTERVAL_MS);
     }
   }
 

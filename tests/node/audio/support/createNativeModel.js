@@ -69,24 +69,42 @@ function createContext(brokenRules) {
   return context;
 }
 
-function createLiveContext(brokenRules) {
+/** `device` is { startDelayMs, isAvailable }. A context whose `isStreamOpen` is false never starts. */
+function createLiveContext(brokenRules, device) {
   const context = createContext(brokenRules);
   const quantumCount = Math.round(CALLBACK_INTERVAL_MS / 1000 / QUANTUM_SECONDS);
   let callbackTimer = null;
+  let isStarting = false;
   function renderCallback() {
     Object.assign(context, { graphEventCount: 0, commandCount: 0 });
     context.currentTime += quantumCount * QUANTUM_SECONDS;
   }
+  function startCallbacks() {
+    isStarting = false;
+    context.state = 'running';
+    callbackTimer ??= setInterval(renderCallback, CALLBACK_INTERVAL_MS);
+  }
+  function stopCallbacks(state) {
+    context.state = state;
+    clearInterval(callbackTimer);
+    callbackTimer = null;
+  }
   return Object.assign(context, {
+    isStreamOpen: device.isAvailable,
     async resume() {
-      context.state = 'running';
-      callbackTimer ??= setInterval(renderCallback, CALLBACK_INTERVAL_MS);
+      if (!context.isStreamOpen) {
+        throw new Error('Failed to resume audio context.');
+      }
+      context.checkRule(!isStarting, 'A stream that is starting is not resumed again');
+      isStarting = true;
+      if (device.startDelayMs > 0) {
+        setTimeout(startCallbacks, device.startDelayMs);
+      } else {
+        startCallbacks();
+      }
     },
-    async suspend() {
-      context.state = 'suspended';
-      clearInterval(callbackTimer);
-      callbackTimer = null;
-    },
+    suspend: async () => stopCallbacks('suspended'),
+    close: async () => stopCallbacks('closed'),
   });
 }
 
@@ -96,7 +114,13 @@ function createLiveContext(brokenRules) {
  * every rule that its caller breaks in `brokenRules`. The live context runs on the global timers.
  */
 export function createNativeModel() {
-  const model = { brokenRules: new Set(), liveContext: null, renderCount: 0, maxRenderCount: 0 };
+  const model = {
+    brokenRules: new Set(),
+    device: { startDelayMs: 0, isAvailable: true },
+    liveContext: null,
+    renderCount: 0,
+    maxRenderCount: 0,
+  };
 
   function createOfflineContext(channelCount, length) {
     const context = createContext(model.brokenRules);
@@ -112,7 +136,7 @@ export function createNativeModel() {
   }
 
   const factories = {
-    AudioContext: () => (model.liveContext = createLiveContext(model.brokenRules)),
+    AudioContext: () => (model.liveContext = createLiveContext(model.brokenRules, model.device)),
     OfflineAudioContext: createOfflineContext,
     AudioBufferSourceNode: createSource,
     DelayNode: createDelay,
