@@ -1,5 +1,5 @@
-export const SONG_POSITION = 0xf2;
-export const TIMING_CLOCK = 0xf8;
+import { MAX_DATA_VALUE, SONG_POSITION } from '../midi/midiMessages';
+
 export const START = 0xfa;
 export const CONTINUE = 0xfb;
 export const STOP = 0xfc;
@@ -7,7 +7,7 @@ export const STOP = 0xfc;
 /** MIDI clock has 24 pulses per quarter note. */
 export const PULSES_PER_STEP = 6;
 
-const DATA_BYTE_RANGE = 128;
+const DATA_BYTE_RANGE = MAX_DATA_VALUE + 1;
 
 /** Song Position counts sixteenth notes, which are steps, in 14 bits. Larger values wrap. */
 export function encodeSongPosition(step) {

@@ -1,12 +1,5 @@
-import {
-  CONTINUE,
-  decodeSongPosition,
-  PULSES_PER_STEP,
-  SONG_POSITION,
-  START,
-  STOP,
-  TIMING_CLOCK,
-} from '../midiClockMessages';
+import { SONG_POSITION, TIMING_CLOCK } from '../../midi/midiMessages';
+import { CONTINUE, decodeSongPosition, PULSES_PER_STEP, START, STOP } from '../midiClockMessages';
 import { createPulseFilter } from './createPulseFilter';
 
 const CLOCK_STATUSES = [TIMING_CLOCK, START, CONTINUE, STOP, SONG_POSITION];

@@ -1,11 +1,5 @@
-import {
-  CONTINUE,
-  encodeSongPosition,
-  PULSES_PER_STEP,
-  START,
-  STOP,
-  TIMING_CLOCK,
-} from '../midiClockMessages';
+import { TIMING_CLOCK } from '../../midi/midiMessages';
+import { CONTINUE, encodeSongPosition, PULSES_PER_STEP, START, STOP } from '../midiClockMessages';
 import { LOOK_AHEAD_SECONDS } from '../scheduler/createScheduler';
 
 /** A receiver needs at least 1 ms between Start or Continue and the first pulse. */

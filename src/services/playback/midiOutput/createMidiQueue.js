@@ -1,6 +1,6 @@
-const NOTE_ON = 0x90;
-const NOTE_OFF = 0x80;
-const PITCH_COUNT = 128;
+import { MAX_DATA_VALUE, NOTE_OFF, NOTE_ON } from '../../midi/midiMessages';
+
+const PITCH_COUNT = MAX_DATA_VALUE + 1;
 
 /** A message this little ahead of one already sent for its key is delayed to follow it. */
 const MAX_REORDER_DELAY_MS = 5;
