@@ -19,6 +19,13 @@ test('a path under cache/ is in the cache directory', () => {
   expect(fileStore.getUri('cache/shared/a.wav')).toBe(new File(Paths.cache, 'shared/a.wav').uri);
 });
 
+test('a URI has no character that java.net.URI rejects', () => {
+  const uri = fileStore.getUri('cache/Song [demo] {#1} ^ 100% `é|.wav');
+
+  expect(uri).toMatch(/^file:[\w/.%-]+$/);
+  expect(decodeURIComponent(uri.split('/').at(-1))).toBe('Song [demo] {#1} ^ 100% `é|.wav');
+});
+
 test('a shorter text replaces a longer one', async () => {
   await fileStore.writeFile('replaced.json', 'a long text');
 

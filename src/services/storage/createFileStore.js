@@ -3,19 +3,17 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 const CACHE_PREFIX = 'cache/';
 
-function getPathSegments(path) {
-  return `${path}/`.startsWith(CACHE_PREFIX)
-    ? [Paths.cache, path.slice(CACHE_PREFIX.length)]
-    : [Paths.document, path];
+/** Paths.join leaves these in a URI, where Android's java.net.URI rejects them. */
+const UNESCAPED_CHARACTERS = /[[\]|]/g;
+
+function getUri(path) {
+  const uri = `${path}/`.startsWith(CACHE_PREFIX)
+    ? Paths.join(Paths.cache, path.slice(CACHE_PREFIX.length))
+    : Paths.join(Paths.document, path);
+  return uri.replace(UNESCAPED_CHARACTERS, encodeURIComponent);
 }
 
-const getFile = (path) => new File(...getPathSegments(path));
-
-function createEmptyFile(path) {
-  const file = getFile(path);
-  file.create({ intermediates: true, overwrite: true });
-  return file;
-}
+const getFile = (path) => new File(getUri(path));
 
 /**
  * Files on the device. A path is relative to the document directory, or to the cache directory if
@@ -23,7 +21,7 @@ function createEmptyFile(path) {
  */
 export function createFileStore() {
   return {
-    getUri: (path) => getFile(path).uri,
+    getUri,
 
     async readFile(path) {
       const file = getFile(path);
@@ -31,11 +29,15 @@ export function createFileStore() {
     },
 
     async writeFile(path, text) {
-      await createEmptyFile(path).write(text);
+      const file = getFile(path);
+      if (!file.exists) {
+        file.create({ intermediates: true });
+      }
+      await file.write(text);
     },
 
     async listFiles(directoryPath) {
-      const directory = new Directory(...getPathSegments(directoryPath));
+      const directory = new Directory(getUri(directoryPath));
       // Directory.list() blocks the JavaScript thread to create one native object per entry.
       return directory.exists ? readDirectoryAsync(directory.uri) : [];
     },
@@ -48,7 +50,9 @@ export function createFileStore() {
     },
 
     async openWriteStream(path) {
-      const handle = createEmptyFile(path).open();
+      const file = getFile(path);
+      file.create({ intermediates: true, overwrite: true });
+      const handle = file.open();
       return {
         write: async (bytes) => handle.writeBytes(bytes),
         close: async () => handle.close(),
