@@ -7,31 +7,64 @@ const DIGIT_VALUES = createRange(128).map((code) => DIGITS.indexOf(String.fromCh
 const MAX_STEP_COUNT = 64;
 const ACCENT_OFFSET = 16;
 
+const isIndex = (value, count) => Number.isInteger(value) && value >= 0 && value < count;
+
+function createNoteError(requirement, note) {
+  return new RangeError(`note must ${requirement}, received ${JSON.stringify(note)}`);
+}
+
 /** Returns `notes` by step, then row. Indexing by cell is several times faster than sorting. */
 function sortByStep(notes, rowCount) {
   const cells = new Array(MAX_STEP_COUNT * rowCount);
   for (const note of notes) {
-    cells[note.step * rowCount + note.row] = note;
+    const { step, row, lengthSteps } = note;
+    const cellIndex = step * rowCount + row;
+    const isInRange =
+      isIndex(step, MAX_STEP_COUNT) &&
+      isIndex(row, rowCount) &&
+      isIndex(lengthSteps - 1, MAX_STEP_COUNT);
+    if (!isInRange) {
+      throw createNoteError(`fit ${MAX_STEP_COUNT} steps and ${rowCount} rows`, note);
+    }
+    if (cells[cellIndex]) {
+      throw createNoteError('not overlap another note', note);
+    }
+    cells[cellIndex] = note;
   }
   return cells.filter(Boolean);
 }
 
+/** A chord without a `chordVariant` is stored as the chord of its row. */
+function getChordOffset(note) {
+  const { row, chordVariant = row } = note;
+  if (!isIndex(chordVariant, DEGREE_COUNT)) {
+    throw createNoteError(`have a chordVariant below ${DEGREE_COUNT}`, note);
+  }
+  return (chordVariant - row + DEGREE_COUNT) % DEGREE_COUNT;
+}
+
 /**
  * Encodes the notes of one track of one section, given in any order, as columns with one digit
- * per note. `chordOffsets` is empty outside the chords track.
+ * per note. `chordOffsets` is empty outside the chords track. Throws a RangeError for a note that
+ * `decodeLane` could not restore.
  */
 export function encodeLane(track, notes) {
   const rests = [];
   const rows = [];
   const lengths = [];
   const chordOffsets = [];
+  const endStepsByRow = new Array(ROW_COUNTS[track]).fill(0);
   let previousEndStep = 0;
   for (const note of sortByStep(notes, ROW_COUNTS[track])) {
+    if (note.step < endStepsByRow[note.row]) {
+      throw createNoteError('not overlap another note', note);
+    }
+    endStepsByRow[note.row] = note.step + note.lengthSteps;
     rests.push(DIGITS[(note.step - previousEndStep + MAX_STEP_COUNT) % MAX_STEP_COUNT]);
     rows.push(DIGITS[note.accent ? note.row + ACCENT_OFFSET : note.row]);
     lengths.push(DIGITS[note.lengthSteps - 1]);
     if (track === 'chords') {
-      chordOffsets.push(DIGITS[(note.chordVariant - note.row + DEGREE_COUNT) % DEGREE_COUNT]);
+      chordOffsets.push(DIGITS[getChordOffset(note)]);
     }
     previousEndStep = (note.step + note.lengthSteps) % MAX_STEP_COUNT;
   }

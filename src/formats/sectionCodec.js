@@ -22,7 +22,15 @@ function getLanes(section) {
 function encodeLayout(sections) {
   const digits = [];
   for (const section of sections) {
-    digits[getSectionId(section)] = GRID_LENGTHS.indexOf(section.lengthSteps) + 1;
+    const { bank, index, lengthSteps } = section;
+    const sectionId = getSectionId(section);
+    if (!(sectionId >= 0) || digits[sectionId] || !GRID_LENGTHS.includes(lengthSteps)) {
+      const fields = JSON.stringify({ bank, index, lengthSteps });
+      throw new RangeError(
+        `section must have a unique address and a grid length, received ${fields}`
+      );
+    }
+    digits[sectionId] = GRID_LENGTHS.indexOf(lengthSteps) + 1;
   }
   return Array.from(digits, (digit) => digit ?? ABSENT_SECTION).join('');
 }

@@ -34,7 +34,7 @@ function decodePercentEscapes(text) {
  */
 function findPayload(text) {
   const joinedText = decodePercentEscapes(text).replace(INSERTED_CHARACTERS, '');
-  const linkIndex = joinedText.search(/tonetile:\/\/jam/i);
+  const linkIndex = joinedText.search(/tonetile:\/*jam/i);
   if (linkIndex === -1) {
     throw new JamDataError('notAJam', 'text contains no tonetile://jam link');
   }

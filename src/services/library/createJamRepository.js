@@ -1,4 +1,5 @@
 import { JamDataError } from '../../formats/JamDataError';
+import { validatePackedJam } from '../../formats/jamSchema';
 import { packJam, unpackJam, unpackJamPreview } from '../../formats/packedJam';
 import { createJsonDocument, getDocumentName } from '../storage/createJsonDocument';
 
@@ -25,7 +26,7 @@ export function createJamRepository({ fileStore }) {
     return { ...jam, id: jamId };
   }
 
-  /** Resolves to `{ jam, isRolledBack }`, or to `{ problem }`: 'missing', 'damaged' or 'newerSchema'. */
+  /** Resolves to `{ jam, isRolledBack }` or `{ problem }`: 'missing', 'damaged', 'newerSchema'. */
   async function readStoredJam(jamId, unpack) {
     const { value, unreadableTexts, isRolledBack } = await getDocument(jamId).inspect();
     if (value === null) {
@@ -44,8 +45,14 @@ export function createJamRepository({ fileStore }) {
   return {
     readJam: (jamId) => readStoredJam(jamId, unpackJam),
     readPreview: (jamId) => readStoredJam(jamId, unpackJamPreview),
-    writeJam: (jam) => getDocument(jam.id).write(packJam(jam)),
     deleteJam: (jamId) => getDocument(jamId).delete(),
+
+    /** Rejects a jam that could not be read back, so that it never replaces a readable version. */
+    async writeJam(jam) {
+      const packedJam = packJam(jam);
+      validatePackedJam(packedJam);
+      await getDocument(jam.id).write(packedJam);
+    },
 
     /** Resolves to what is left of a jam that cannot be opened. */
     async readRawText(jamId) {

@@ -102,6 +102,8 @@ export function createLibraryStore({
     const { jam = null, problem, isRolledBack } = await collection.readJam(jamId);
     if (isRolledBack) {
       showToast(ROLLED_BACK_TOAST);
+      // Saving restores the second copy, and ends the rollback.
+      collection.scheduleSave(jam);
     }
     if (problem) {
       showToast(JAM_PROBLEM_TOASTS[problem]);

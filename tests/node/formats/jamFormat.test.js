@@ -47,6 +47,40 @@ test('the order of sections and notes does not change the text', () => {
   );
 });
 
+function createJamWithNotes(notes, sectionFields = {}) {
+  const defaultNote = { track: 'melody', step: 0, row: 0, lengthSteps: 1, accent: false };
+  const section = { bank: 0, index: 0, lengthSteps: 16, ...sectionFields };
+  const fullNotes = notes.map((fields) => ({ ...defaultNote, ...fields }));
+  return { ...createTestJam(), sections: [{ ...section, notes: fullNotes }] };
+}
+
+test('a chord without a chordVariant is stored as the chord of its row', () => {
+  const jam = createJamWithNotes([{ track: 'chords', row: 3 }]);
+
+  const [note] = parseJam(serializeJam(jam)).sections[0].notes;
+
+  expect(note.chordVariant).toBe(3);
+});
+
+test.each([
+  ['step 64', [{ step: 64 }]],
+  ['a fractional step', [{ step: 0.5 }]],
+  ['melody row 15', [{ row: 15 }]],
+  ['a length of 0', [{ lengthSteps: 0 }]],
+  ['chordVariant 7', [{ track: 'chords', chordVariant: 7 }]],
+  ['two notes in one cell', [{}, {}]],
+  ['overlapping notes', [{ lengthSteps: 4 }, { step: 3 }]],
+])('encoding %s throws a RangeError', (_title, notes) => {
+  expect(() => serializeJam(createJamWithNotes(notes))).toThrow(RangeError);
+});
+
+test.each([{ lengthSteps: 12 }, { bank: undefined }])(
+  'encoding a section with %p throws a RangeError',
+  (sectionFields) => {
+    expect(() => serializeJam(createJamWithNotes([], sectionFields))).toThrow(RangeError);
+  }
+);
+
 test('a section that is edited after decoding is encoded again', () => {
   const decodedJam = parseJam(serializeJam(createTestJam({ notes: [{ step: 1 }] })));
 

@@ -67,6 +67,7 @@ test.each([
   ['wrapped in a quoted reply', `> ${wrapText(LINK, 60, '\n> ')}\n\nThanks`],
   ['with zero-width breaks', wrapText(LINK, 20, '\u200b')],
   ['with a capitalized scheme', `Tonetile://jam?d=${PAYLOAD}`],
+  ['with its slashes collapsed', `tonetile:/jam?d=${PAYLOAD}`],
   ['with a slash before the query', `tonetile://jam/?d=${PAYLOAD}`],
   ['with a tracking parameter after it', `${LINK}&utm_source=chat&fbclid=Iw_A-1`],
   ['with a tracking parameter before it', `tonetile://jam?fbclid=abc&d=${PAYLOAD}`],

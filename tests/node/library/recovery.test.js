@@ -87,13 +87,28 @@ describe('when only the newer file of a jam is damaged', () => {
     expect(app.toasts.map(({ title }) => title)).toEqual(['Your jam was recovered']);
   });
 
-  test('the notice ends with the next save', async () => {
+  test('the notice is not repeated at the next launch', async () => {
     const app = await launchAfterDamage();
 
-    app.addNote({ step: 7 });
+    const { toasts } = await app.restartApp();
 
-    expect((await app.restartApp()).toasts).toEqual([]);
+    expect(toasts).toEqual([]);
   });
+});
+
+test.each([
+  ['a tempo out of range', { bpm: 999 }],
+  [
+    'a note out of range',
+    { sections: [{ bank: 0, index: 0, lengthSteps: 16, notes: [{ track: 'bass', row: 8 }] }] },
+  ],
+])('an edit with %s never replaces the stored jam', async (_title, changes) => {
+  const app = await launchLibrary((await storeThreeJams()).fileStore);
+
+  app.editorStore.getState().applyEdit((jam) => ({ ...jam, ...changes }));
+  const restartedApp = await app.restartApp();
+
+  expect(getNoteSteps(restartedApp.getJam())).toEqual([1, 2]);
 });
 
 test('damage after the first section stays marked after a restart', async () => {
