@@ -1,12 +1,4 @@
-function concatenateBytes(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
+import { concatenateBytes, getTotalLength } from '../src/utils/collections';
 
 /**
  * A file store in memory. As on a device, a write empties the file first, and a write that fails
@@ -22,7 +14,7 @@ export function createFakeFileStore() {
     chunksByPath.has(path) ? concatenateBytes(chunksByPath.get(path)) : null;
 
   function removeFile(path) {
-    usedByteCount -= (chunksByPath.get(path) ?? []).reduce((sum, chunk) => sum + chunk.length, 0);
+    usedByteCount -= getTotalLength(chunksByPath.get(path) ?? []);
     chunksByPath.delete(path);
   }
 

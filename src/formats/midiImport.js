@@ -114,6 +114,8 @@ export function importMidiFile(bytes, { fileName = '' } = {}) {
     jam: { ...settings, tracks, sections },
     importSummary: {
       noteCount: sequence.noteCount,
+      hasSustainPedal: sequence.hasSustainPedal,
+      hasPitchBends: sequence.hasPitchBends,
       fileBpm,
       tempoCount,
       timeSignature: readTimeSignature(sequence),

@@ -31,3 +31,18 @@ export function getMaximum(values) {
 export function getMedian(values) {
   return [...values].sort((first, second) => first - second)[(values.length - 1) >> 1];
 }
+
+export function getTotalLength(arrays) {
+  return arrays.reduce((sum, { length }) => sum + length, 0);
+}
+
+/** Returns the bytes of all `chunks` in one Uint8Array. */
+export function concatenateBytes(chunks) {
+  const bytes = new Uint8Array(getTotalLength(chunks));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

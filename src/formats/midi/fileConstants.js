@@ -10,6 +10,7 @@ export const STATUS = {
   controller: 0xb0,
   programChange: 0xc0,
   channelPressure: 0xd0,
+  pitchBend: 0xe0,
   systemExclusive: 0xf0,
   escape: 0xf7,
   meta: 0xff,

@@ -106,6 +106,10 @@ function readTrack(sequence, bytes, startTick) {
       noteCollector.addNoteOn(event);
     } else if (event.type === 'noteOff') {
       noteCollector.addNoteOff(event);
+    } else if (event.type === 'sustainPedal') {
+      sequence.hasSustainPedal = true;
+    } else if (event.type === 'pitchBend') {
+      sequence.hasPitchBends = true;
     } else {
       trackEvents.push(event);
       sequence.events.push(event);
@@ -135,7 +139,8 @@ function getFirstPrograms(events) {
 
 /**
  * Reads a Standard MIDI File of format 0, 1 or 2 into a sequence:
- * { name, ticksPerBeat or ticksPerSecond, endTick, noteCount, events, parts }.
+ * { name, ticksPerBeat or ticksPerSecond, endTick, noteCount, hasSustainPedal, hasPitchBends,
+ * events, parts }.
  *
  * A part is the notes of one channel in one track: { name, channel, program, notes }, with notes
  * { pitch, velocity, startTick, endTick } in start order. `events` are the others, in tick order.
@@ -150,7 +155,16 @@ export function readMidiFile(bytes) {
   const trackCount = headerReader.readUnsignedInteger(2);
   const timing = decodeDivision(headerReader.readUnsignedInteger(2));
 
-  const sequence = { ...timing, name: null, endTick: 0, noteCount: 0, events: [], parts: [] };
+  const sequence = {
+    ...timing,
+    name: null,
+    endTick: 0,
+    noteCount: 0,
+    hasSustainPedal: false,
+    hasPitchBends: false,
+    events: [],
+    parts: [],
+  };
   for (let trackIndex = 0; trackIndex < trackCount; trackIndex += 1) {
     const startTick = format === SEQUENTIAL_FORMAT ? sequence.endTick : 0;
     readTrack(sequence, readTrackChunk(reader), startTick);

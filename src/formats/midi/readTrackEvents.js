@@ -3,6 +3,10 @@ import { createByteReader } from './createByteReader';
 import { MAX_DATA_VALUE, META_TYPE, STATUS } from './fileConstants';
 
 const MAX_TEXT_BYTE_COUNT = 256;
+const SUSTAIN_CONTROLLER = 64;
+
+/** A pedal is down from this value on, and a pitch bend with it as its high byte is at rest. */
+const CENTER_DATA_VALUE = 64;
 
 const decodeText = (data) => new TextDecoder().decode(data.subarray(0, MAX_TEXT_BYTE_COUNT));
 
@@ -55,12 +59,22 @@ function readChannelEvent(reader, status, tick) {
   if (command === STATUS.channelPressure) {
     return null;
   }
-  const velocity = readDataByte(reader);
-  if (command !== STATUS.noteOn && command !== STATUS.noteOff) {
-    return null;
+  const secondValue = readDataByte(reader);
+  switch (command) {
+    case STATUS.noteOn:
+    case STATUS.noteOff: {
+      const type = command === STATUS.noteOn && secondValue > 0 ? 'noteOn' : 'noteOff';
+      return { type, tick, channel, pitch: firstValue, velocity: secondValue };
+    }
+    case STATUS.controller: {
+      const isPedalDown = firstValue === SUSTAIN_CONTROLLER && secondValue >= CENTER_DATA_VALUE;
+      return isPedalDown ? { type: 'sustainPedal', tick } : null;
+    }
+    case STATUS.pitchBend:
+      return secondValue === CENTER_DATA_VALUE ? null : { type: 'pitchBend', tick };
+    default:
+      return null;
   }
-  const type = command === STATUS.noteOn && velocity > 0 ? 'noteOn' : 'noteOff';
-  return { type, tick, channel, pitch: firstValue, velocity };
 }
 
 /**

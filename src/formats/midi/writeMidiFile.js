@@ -1,3 +1,4 @@
+import { concatenateBytes, getTotalLength } from '../../utils/collections';
 import { createRange } from '../../utils/math';
 import { HEADER_CHUNK_ID, META_TYPE, STATUS, TRACK_CHUNK_ID } from './fileConstants';
 
@@ -32,11 +33,9 @@ function encodeChunkHeader(id, dataByteCount) {
   return [...new TextEncoder().encode(id), ...encodeUnsignedInteger(dataByteCount, 4)];
 }
 
-const getTotalLength = (parts) => parts.reduce((sum, part) => sum + part.length, 0);
-
-/** Encodes a track in parts. `addEvents` takes { tick, bytes } events, in tick order throughout. */
+/** Encodes a track incrementally. `addEvents` takes { tick, bytes } events, in tick order throughout. */
 export function createTrackWriter() {
-  const parts = [];
+  const byteArrays = [];
   let previousTick = 0;
 
   function addEvents(events) {
@@ -45,12 +44,12 @@ export function createTrackWriter() {
       data.push(...encodeVariableLength(tick - previousTick), ...bytes);
       previousTick = tick;
     }
-    parts.push(new Uint8Array(data));
+    byteArrays.push(new Uint8Array(data));
   }
 
   function endTrack(endTick) {
     addEvents([createMetaEvent(endTick, META_TYPE.endOfTrack, [])]);
-    return [encodeChunkHeader(TRACK_CHUNK_ID, getTotalLength(parts)), ...parts];
+    return [encodeChunkHeader(TRACK_CHUNK_ID, getTotalLength(byteArrays)), ...byteArrays];
   }
 
   return { addEvents, endTrack };
@@ -61,13 +60,6 @@ export function writeMidiFile(trackWriters, { ticksPerBeat, endTick }) {
   const header = [SIMULTANEOUS_FORMAT, trackWriters.length, ticksPerBeat].flatMap((value) =>
     encodeUnsignedInteger(value, 2)
   );
-  const trackParts = trackWriters.flatMap((trackWriter) => trackWriter.endTrack(endTick));
-  const parts = [encodeChunkHeader(HEADER_CHUNK_ID, header.length), header, ...trackParts];
-  const file = new Uint8Array(getTotalLength(parts));
-  let offset = 0;
-  for (const part of parts) {
-    file.set(part, offset);
-    offset += part.length;
-  }
-  return file;
+  const tracks = trackWriters.flatMap((trackWriter) => trackWriter.endTrack(endTick));
+  return concatenateBytes([encodeChunkHeader(HEADER_CHUNK_ID, header.length), header, ...tracks]);
 }

@@ -46,6 +46,23 @@ test('system exclusive, pressure and pitch bend messages are skipped', () => {
   expect(readNoteSpans(createRawMidiBytes([track]))).toEqual([[60, 0, 96]]);
 });
 
+test.each([
+  ['a pressed sustain pedal', [0xb0, 64, 127], { hasSustainPedal: true, hasPitchBends: false }],
+  ['a pitch bend', [0xe0, 0, 96], { hasSustainPedal: false, hasPitchBends: true }],
+])('the summary reports %s', (_title, message, expectedFields) => {
+  const bytes = createRawMidiBytes([[0, ...message, ...QUARTER_NOTE_BYTES]]);
+
+  expect(importMidiFile(bytes).importSummary).toMatchObject(expectedFields);
+});
+
+test('the summary does not report a reset of the pedal and the pitch bend', () => {
+  const bytes = createRawMidiBytes([[0, 0xb0, 64, 0, 0, 0xe0, 0, 64, ...QUARTER_NOTE_BYTES]]);
+
+  const { importSummary } = importMidiFile(bytes);
+
+  expect(importSummary).toMatchObject({ hasSustainPedal: false, hasPitchBends: false });
+});
+
 test('a chunk of another type is skipped', () => {
   const bytes = createRawMidiBytes([QUARTER_NOTE_BYTES]);
   const chunks = [bytes.subarray(0, 14), createChunk('XFIH', [1, 2, 3]), bytes.subarray(14)];
