@@ -3,7 +3,11 @@ import { createFakeFileStore } from '../../../dev/fileStore.fake';
 import { createFakeShareSheet } from '../../../dev/shareSheet.fake';
 import { decodeJamFile } from '../../../src/formats/jamFile';
 import { getJamContent } from '../../../src/formats/jamFormat';
-import { getShareMethods, shareJamFile } from '../../../src/services/sharing/shareJam';
+import {
+  getShareMethods,
+  shareJamFile,
+  shareJamLink,
+} from '../../../src/services/sharing/shareJam';
 import { createTestJam } from '../../support/jams';
 
 function createServices() {
@@ -36,6 +40,25 @@ test('a jam whose link chat apps would cut is best sent as a file', () => {
 
 test('a jam whose payload exceeds 64 KB can only be sent as a file', () => {
   expect(getShareMethods(createIncompressibleJam())).toEqual(['file']);
+});
+
+test('choosing the methods for a very full jam reads none of its notes', () => {
+  const jam = generateJam('fullest', 1);
+  const getStep = jest.fn(() => 0);
+  Object.defineProperty(jam.sections[0].notes[0], 'step', { get: getStep });
+
+  const methods = getShareMethods({ ...jam, sections: jam.sections.slice(0, 8) });
+
+  expect(methods).toEqual(['file', 'link']);
+  expect(getStep).not.toHaveBeenCalled();
+});
+
+test('a link whose payload exceeds 64 KB is shared as a file instead', async () => {
+  const services = createServices();
+
+  await shareJamLink(services, createIncompressibleJam());
+
+  expect(services.shareSheet.sharedItems).toMatchObject([{ mimeType: 'application/x-tonetile' }]);
 });
 
 test('a file is shared under the name of its jam, with the registered type', async () => {
