@@ -6,9 +6,14 @@ export function createFakeLinking() {
   let initialUrl = null;
 
   return {
-    getInitialUrl: async () => initialUrl,
     subscribeToUrls,
     openUrl: relayUrl,
+
+    async takeInitialUrl() {
+      const url = initialUrl;
+      initialUrl = null;
+      return url;
+    },
 
     setInitialUrl(url) {
       initialUrl = url;

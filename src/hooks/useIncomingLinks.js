@@ -22,7 +22,7 @@ export function useIncomingLinks(navigationRef, isNavigationReady) {
     }
 
     // The launch URL is the oldest, so it must not replace one that arrived after it.
-    linking.getInitialUrl().then((url) => {
+    linking.takeInitialUrl().then((url) => {
       if (!hasOpenedUrl) {
         openUrl(url);
       }

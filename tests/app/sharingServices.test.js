@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Linking, Share } from 'react-native';
+import { AppState, Linking, Share } from 'react-native';
 import { createFakeFileStore } from '../../dev/fileStore.fake';
 import { createFilePicker } from '../../src/services/sharing/createFilePicker';
 import { createLinking } from '../../src/services/sharing/createLinking';
@@ -43,6 +43,21 @@ test("the system's URL event reaches the listener as a string", () => {
   handleEvent({ url: 'tonetile://jam?d=eJw' });
 
   expect([eventType, ...listener.mock.lastCall]).toEqual(['url', 'tonetile://jam?d=eJw']);
+});
+
+test.each([
+  ['a crash does not reopen the initial URL', 'active', null],
+  ['a new Android activity reads its own initial URL', 'background', 'tonetile://jam?d=eJw'],
+])('%s', async (_title, appState, expectedUrl) => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue('tonetile://jam?d=eJw');
+  const linking = createLinking();
+  const unsubscribe = linking.subscribeToUrls(jest.fn());
+  await linking.takeInitialUrl();
+
+  AppState.currentState = appState;
+  unsubscribe();
+
+  expect(await linking.takeInitialUrl()).toBe(expectedUrl);
 });
 
 test("a file's information has its decoded name and its size", async () => {
