@@ -133,6 +133,11 @@ export function createFakeMidiBridge({ clock, hostTimeOffsetMs = 0 }) {
       advertiseDevices();
     },
 
+    /** Makes the bridge's asynchronous `functionName` reject, as after a native exception. */
+    rejectBridgeCalls(functionName) {
+      bridge[functionName] = () => Promise.reject(new Error(`${functionName} failed`));
+    },
+
     failBluetoothScan: () => emitters.onBluetoothScanFailed.emit(),
   };
 

@@ -1,5 +1,5 @@
 export const SCAN_DURATION_MS = 15000;
-/** Long enough to answer the system's pairing dialog. iOS itself never gives up on a connection. */
+/** Long enough to answer the system's pairing dialog. Core Bluetooth has no timeout of its own. */
 export const CONNECTION_TIMEOUT_MS = 30000;
 
 /**
@@ -14,6 +14,8 @@ export function createBluetoothScanner({ midiPort, onChange }) {
   let state = IDLE_BLUETOOTH_STATE;
   let stopNativeScan = null;
   let scanTimer = null;
+
+  const requestAccess = () => midiPort.requestBluetoothAccess().catch(() => 'failed');
 
   function setState(changes) {
     state = { ...state, ...changes };
@@ -46,7 +48,7 @@ export function createBluetoothScanner({ midiPort, onChange }) {
       }
       const devices = state.devices.filter((device) => device.status === 'connecting');
       setState({ status: 'requesting', devices });
-      const access = await midiPort.requestBluetoothAccess();
+      const access = await requestAccess();
       if (state.status !== 'requesting') {
         return;
       }
@@ -75,7 +77,7 @@ export function createBluetoothScanner({ midiPort, onChange }) {
       if (!BLOCKED_STATUSES.includes(state.status)) {
         return;
       }
-      const access = await midiPort.requestBluetoothAccess();
+      const access = await requestAccess();
       if (BLOCKED_STATUSES.includes(state.status)) {
         setState({ status: access === 'ready' ? 'idle' : access });
       }
@@ -84,7 +86,7 @@ export function createBluetoothScanner({ midiPort, onChange }) {
     async connectDevice(deviceId) {
       setDeviceStatus(deviceId, 'connecting');
       const timer = setTimeout(() => setDeviceStatus(deviceId, 'failed'), CONNECTION_TIMEOUT_MS);
-      const isConnected = await midiPort.connectBluetoothDevice(deviceId);
+      const isConnected = await midiPort.connectBluetoothDevice(deviceId).catch(() => false);
       clearTimeout(timer);
       if (!isConnected) {
         setDeviceStatus(deviceId, 'failed');

@@ -42,7 +42,8 @@ export function createPortConnection({ portId, bridge, clock, getHostTimeMs, onS
     parser = createMidiParser();
     openRequestId += 1;
     const requestId = openRequestId;
-    const isOpened = await bridge.openPort(portId);
+    // Android rejects if the device is unplugged while it is being opened.
+    const isOpened = await bridge.openPort(portId).catch(() => false);
     if (requestId !== openRequestId || status !== 'opening') {
       return;
     }

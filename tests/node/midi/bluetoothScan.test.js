@@ -81,7 +81,26 @@ test('a scan that is abandoned during the permission prompt never starts', async
   expect(midiPort.getBluetooth().isScanning).toBe(false);
 });
 
-test('a connection that never answers times out', async () => {
+test('a permission request that rejects fails the scan', async () => {
+  const { midiPort, actions, getScan } = startWithBluetooth();
+  midiPort.rejectBridgeCalls('requestBluetoothPermission');
+
+  await actions.startBluetoothScan();
+
+  expect(getScan().status).toBe('failed');
+});
+
+test('a connection that rejects marks its device as failed', async () => {
+  const { midiPort, actions, getScan } = startWithBluetooth();
+  midiPort.rejectBridgeCalls('connectBluetoothDevice');
+  await actions.startBluetoothScan();
+
+  await actions.connectBluetoothDevice('keys');
+
+  expect(getScan().devices).toMatchObject([{ status: 'failed' }]);
+});
+
+test('a connection that never settles times out', async () => {
   const { midiPort, actions, getScan } = startWithBluetooth();
   midiPort.connectBluetoothDevice = () => new Promise(() => {});
   await actions.startBluetoothScan();
