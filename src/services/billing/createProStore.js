@@ -12,8 +12,14 @@ import { createEntitlementStorage, NO_ENTITLEMENT } from './createEntitlementSto
 export function createProStore({ billing, fileStore, clock, showToast }) {
   const storage = createEntitlementStorage(fileStore);
   let unsubscribe = null;
-  // Counts applied store results, so that a slow query cannot overwrite a newer one.
-  let revision = 0;
+  // A query is numbered as it starts, so that a slow one cannot overwrite a newer result.
+  let lastSequenceNumber = 0;
+  let appliedSequenceNumber = 0;
+
+  function createSequenceNumber() {
+    lastSequenceNumber += 1;
+    return lastSequenceNumber;
+  }
 
   return createStore((set, get) => {
     async function saveEntitlement(entitlement) {
@@ -39,8 +45,8 @@ export function createProStore({ billing, fileStore, clock, showToast }) {
       }
     }
 
-    async function applyOwnership(ownership) {
-      revision += 1;
+    async function applyOwnership(ownership, sequenceNumber = createSequenceNumber()) {
+      appliedSequenceNumber = sequenceNumber;
       if (ownership.status === 'owned') {
         await grantPro(ownership);
       } else if (ownership.status === 'pending') {
@@ -99,10 +105,10 @@ export function createProStore({ billing, fileStore, clock, showToast }) {
 
       /** Compares the entitlement with the store. A failed query changes nothing. */
       async refresh() {
-        const startRevision = revision;
+        const sequenceNumber = createSequenceNumber();
         const ownership = await billing.getOwnership().catch(() => null);
-        if (ownership && revision === startRevision) {
-          await applyOwnership(ownership);
+        if (ownership && sequenceNumber > appliedSequenceNumber) {
+          await applyOwnership(ownership, sequenceNumber);
         }
       },
 

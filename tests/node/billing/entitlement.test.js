@@ -72,6 +72,19 @@ describe('the entitlement', () => {
 
     expect(getState().isPro).toBe(true);
   });
+
+  test('follows the later of two overlapping queries', async () => {
+    const { billing, getState } = await startAsOwner();
+    const refreshBeforeRefund = getState().refresh();
+    billing.getOwnership = async () => {
+      await refreshBeforeRefund;
+      return { status: 'notOwned' };
+    };
+
+    await getState().refresh();
+
+    expect(getState().isPro).toBe(false);
+  });
 });
 
 describe('restoring', () => {
