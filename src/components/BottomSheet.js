@@ -68,7 +68,11 @@ export default function BottomSheet({
   };
 
   return (
-    <View aria-modal onAccessibilityEscape={dismissSheet} style={[styles.overlay, safeArea]}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={dismissSheet}
+      style={[styles.overlay, safeArea]}
+    >
       <Animated.View aria-hidden style={[styles.fill, isDimmed && styles.scrim, scrimStyle]}>
         <Pressable accessible={false} tabIndex={-1} onPress={dismissSheet} style={styles.fill} />
       </Animated.View>

@@ -38,7 +38,7 @@ export default function PressableScale({
       onLongPress={onLongPress && (() => handleActivation(onLongPress))}
       onPressIn={() => scale.set(withSpring(pressedScale, SPRING_CONFIG))}
       onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      style={[style, disabled && styles.disabled, scaleStyle]}
+      style={[disabled && styles.disabled, style, scaleStyle]}
     />
   );
 }

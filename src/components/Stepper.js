@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/tokens';
+import { useServices } from '../contexts/ServicesContext';
 import { clampNumber } from '../utils/math';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -17,7 +18,14 @@ export default function Stepper({
   onChange,
   children,
 }) {
-  const changeBy = (difference) => onChange(clampNumber(value + difference, minimum, maximum));
+  const { screenReader } = useServices();
+
+  function changeBy(difference) {
+    const nextValue = clampNumber(value + difference, minimum, maximum);
+    onChange(nextValue);
+    screenReader.announce(`${label} ${nextValue}`);
+  }
+
   return (
     <View style={styles.row}>
       <IconButton
@@ -27,7 +35,7 @@ export default function Stepper({
         onPress={() => changeBy(-step)}
       />
       {children ?? (
-        <AppText variant="heading" aria-live="polite" style={styles.value}>
+        <AppText variant="heading" style={styles.value}>
           {value}
         </AppText>
       )}

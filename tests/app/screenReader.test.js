@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getNotes, performAction } from '../support/grid';
 import { createTestJam } from '../support/jams';
 import {
@@ -49,6 +49,24 @@ describe('editing through accessibility actions', () => {
     expect(getNotes(app)).toMatchObject([{ row: 14 }]);
   });
 
+  test('a VoiceOver double-tap edits the cell under the cursor', async () => {
+    const app = await renderApp();
+    performActions('Bass notes', 'increment');
+
+    fireEvent(screen.getByLabelText('Bass notes'), 'accessibilityTap');
+
+    expect(getNotes(app)).toMatchObject([{ track: 'bass', step: 1, row: 0 }]);
+  });
+
+  test('a slider can be set with actions', async () => {
+    const app = await renderApp();
+    await pressControl(/^Tempo/);
+
+    performActions('Swing', 'increment increment');
+
+    expect(app.getJam().swing).toBe(0.1);
+  });
+
   test('an effect amount can be set with actions', async () => {
     const app = await renderApp();
 
@@ -93,14 +111,9 @@ describe('labels', () => {
   const isControl = ({ type, props }) =>
     typeof type === 'string' &&
     props.accessible !== false &&
-    Boolean(
-      props.onClick ??
-      props.onAccessibilityAction ??
-      props.onChangeText ??
-      props.onRNCSliderValueChange
-    );
+    Boolean(props.onClick ?? props.onAccessibilityAction ?? props.onChangeText);
 
-  const hasOwnRole = ({ type }) => ['TextInput', 'RNCSlider'].includes(type);
+  const hasOwnRole = ({ type }) => type === 'TextInput';
 
   function expectLabeledControls() {
     const controls = screen.UNSAFE_root.findAll(isControl);

@@ -3,10 +3,11 @@ import { advanceTime } from './renderApp';
 
 /** Drags the slider named `label` through `values` and releases it. */
 export async function dragSlider(label, values) {
+  const slider = screen.getByTestId(`${label} slider`, { includeHiddenElements: true });
   for (const value of values) {
-    fireEvent(screen.getByLabelText(label), 'valueChange', value);
+    fireEvent(slider, 'valueChange', value);
   }
-  fireEvent(screen.getByLabelText(label), 'slidingComplete', values.at(-1));
+  fireEvent(slider, 'slidingComplete', values.at(-1));
   await advanceTime(0);
 }
 

@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { palette } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
@@ -7,12 +7,10 @@ import { useEditor } from '../../contexts/stores';
 import { findNote } from '../../music/notes';
 import { getSection, updateSection } from '../../music/sections';
 import { clampNumber } from '../../utils/math';
+import AdjustableView from '../AdjustableView';
 import { useGrid } from './GridContext';
 import { usePageStyle, useSectionLength } from './gridHooks';
 import { describeCell, editAtCursor, getCursorActions, moveCursor } from './model/cursorActions';
-
-/** The platform speaks the new value of an adjustable control after these actions. */
-const SELF_ANNOUNCING_ACTIONS = ['increment', 'decrement'];
 
 function CursorOutline({ cell, lane, firstRow, stepWidth }) {
   const positionStyle = usePageStyle({ viewStep: cell.step, isScrolling: false }, stepWidth);
@@ -56,23 +54,19 @@ function CellCursor({ label, lane, firstRow, stepWidth }) {
       playbackStore.getState().playTouchTick();
       completeHint('tap');
     }
-    if (!SELF_ANNOUNCING_ACTIONS.includes(actionName)) {
-      screenReader.announce(describeCell(jam, section, nextCell));
-    }
+    screenReader.announce(describeCell(jam, section, nextCell));
   }
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label={label}
-      aria-valuetext={description}
-      accessibilityActions={getCursorActions(note)}
-      onAccessibilityAction={({ nativeEvent }) => performAction(nativeEvent.actionName)}
+    <AdjustableView
+      label={label}
+      valueText={description}
+      actions={getCursorActions(note)}
+      onAction={performAction}
       style={styles.surface}
     >
       {cursor && <CursorOutline {...{ cell, lane, firstRow, stepWidth }} />}
-    </View>
+    </AdjustableView>
   );
 }
 

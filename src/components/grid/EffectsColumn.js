@@ -11,6 +11,7 @@ import { useEditor } from '../../contexts/stores';
 import { useGestureEdit } from '../../hooks/useGestureEdit';
 import { setColorAlpha } from '../../utils/color';
 import { formatPercent } from '../../utils/text';
+import AdjustableView from '../AdjustableView';
 import { useGrid } from './GridContext';
 import HelpLabel from './HelpLabel';
 import LevelMeter from './LevelMeter';
@@ -58,13 +59,11 @@ function EffectsColumn({ lane, column }) {
   const Icon = EFFECT_ICONS[effectType];
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label={`${TRACK_LABELS[track]} effects`}
-        aria-valuetext={`${EFFECT_LABELS[effectType].full}, ${formatPercent(amount)}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => controls.performAction(nativeEvent.actionName)}
+      <AdjustableView
+        label={`${TRACK_LABELS[track]} effects`}
+        valueText={`${EFFECT_LABELS[effectType].full}, ${formatPercent(amount)}`}
+        actions={ACCESSIBILITY_ACTIONS}
+        onAction={controls.performAction}
         style={[styles.column, column, { top: lane.top, height: lane.height }]}
       >
         {amount > 0 && (
@@ -90,7 +89,7 @@ function EffectsColumn({ lane, column }) {
         <HelpLabel color={palette.text} style={[styles.helpLabel, { width: column.width }]}>
           {EFFECT_LABELS[effectType].short}
         </HelpLabel>
-      </View>
+      </AdjustableView>
     </GestureDetector>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -7,6 +7,7 @@ import { STEPS_PER_BEAT } from '../../constants/music';
 import { palette, radii } from '../../constants/tokens';
 import { useEditor } from '../../contexts/stores';
 import { createRange } from '../../utils/math';
+import AdjustableView from '../AdjustableView';
 import { createLine } from './drawing/paths';
 import { useGrid, useViewport } from './GridContext';
 import { useSectionLength } from './gridHooks';
@@ -85,13 +86,11 @@ export default function Ruler({ layout }) {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="slider"
-        aria-label="Ruler"
-        aria-valuetext={`Showing ${Math.min(visibleStepCount, sectionLength)} of ${sectionLength} steps`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => controls.performAction(nativeEvent.actionName)}
+      <AdjustableView
+        label="Ruler"
+        valueText={`Showing ${Math.min(visibleStepCount, sectionLength)} of ${sectionLength} steps`}
+        actions={ACCESSIBILITY_ACTIONS}
+        onAction={controls.performAction}
         style={[styles.ruler, { left, width }]}
       >
         {visibleStepCount < sectionLength && !isScrolling && (
@@ -106,7 +105,7 @@ export default function Ruler({ layout }) {
           />
         </Svg>
         <BeatMarker beatWidth={beatWidth} />
-      </View>
+      </AdjustableView>
     </GestureDetector>
   );
 }
