@@ -1,3 +1,4 @@
+import { createTestJam } from '../tests/support/jams';
 import { expect, test } from './support/fixtures';
 
 async function readNotes(app) {
@@ -50,6 +51,8 @@ test('a vertical drag stacks notes', async ({ app }) => {
 });
 
 test('holding a chord changes it', async ({ app, page }) => {
+  await app.loadJam(createTestJam({ notes: [{ track: 'chords' }] }));
+
   await app.touchscreen.pressFingers(
     await app.getCellPoint('chords', { step: 0, row: 0 }, { rowCount: 7 })
   );

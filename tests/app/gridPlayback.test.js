@@ -84,6 +84,45 @@ test('after a tap the view stays on that section', async () => {
   expect(screen.getByRole('button', { name: 'Sections, A1' })).toBeOnTheScreen();
 });
 
+test('a touch stops the slide of a view that is settling', async () => {
+  const app = await renderApp({ jam: TWO_SECTION_JAM });
+  await playUntil(app, 12);
+  tapPoint(getCellPoint('chords', 2, 0));
+  await advanceTime(340);
+  const getLeftEdge = () =>
+    getAnimatedStyle(screen.getAllByTestId('bass-page', INCLUDE_HIDDEN)[0]).transform;
+
+  emitTouches('down', getCellPoint('bass', 2, 0));
+  await advanceTime(40);
+  const heldEdge = getLeftEdge();
+  await advanceTime(300);
+
+  expect(getLeftEdge()).toEqual(heldEdge);
+});
+
+test('a selected section does not start to scroll under a finger', async () => {
+  const app = await renderApp({ jam: TWO_SECTION_JAM });
+  await playUntil(app, 10);
+  act(() => app.stores.playbackStore.getState().selectSection(1));
+
+  emitTouches('down', getCellPoint('bass', 2, 0));
+  await playUntil(app, 18);
+
+  expect(screen.getByRole('button', { name: 'Follow' })).toBeOnTheScreen();
+});
+
+test('a settled view stays on its section after a visit to another screen', async () => {
+  const app = await renderApp({ jam: TWO_SECTION_JAM });
+  await playUntil(app, 4);
+  await tapCell('bass', 8, 2);
+
+  await app.navigateTo('Settings');
+  await pressControl('Back');
+  await playUntil(app, 26);
+
+  expect(screen.getByRole('button', { name: 'Sections, A1' })).toBeOnTheScreen();
+});
+
 test('the playhead sweeps a settled view', async () => {
   const app = await renderApp({ jam: TWO_SECTION_JAM });
   await playUntil(app, 1);

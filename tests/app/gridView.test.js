@@ -50,6 +50,14 @@ describe('lanes', () => {
     expect(getNotes(app)).toMatchObject([{ row: 14 }]);
   });
 
+  test('the melody lane opens on the rows that hold its notes', async () => {
+    const app = await renderApp({ jam: createTestJam({ notes: [{ row: 12 }] }) });
+
+    await tapCell('melody', 0, 7);
+
+    expect(getNotes(app)).toEqual([]);
+  });
+
   test('a tap on a preview enlarges that lane', async () => {
     await renderApp();
     await pressControl('Melody lane');

@@ -6,7 +6,15 @@ import AppText from '../AppText';
  * A white pill that never takes a touch. It is centered on the board's `x` where it has room, and
  * otherwise rests against the nearer edge.
  */
-export default function Bubble({ x, top, boardWidth, minLeft = space.sm, icon: Icon, text }) {
+export default function Bubble({
+  x,
+  top,
+  boardWidth,
+  minLeft = space.sm,
+  icon: Icon,
+  text,
+  testID,
+}) {
   const isNearerLeft = x < boardWidth / 2;
   const centeringWidth = 2 * (Math.min(x, boardWidth - x) - space.sm);
   return (
@@ -17,7 +25,7 @@ export default function Bubble({ x, top, boardWidth, minLeft = space.sm, icon: I
       ]}
     >
       <View style={[styles.centering, { minWidth: Math.max(0, centeringWidth) }]}>
-        <View style={styles.bubble}>
+        <View testID={testID} style={styles.bubble}>
           {Icon && <Icon size={18} color={palette.textOnBright} />}
           <AppText
             variant="subheading"

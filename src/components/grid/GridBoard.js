@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, memo, useEffect, useMemo, useState } from 'react';
+import { Fragment, memo, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlayback } from '../../contexts/stores';
 import { useDeviceLayout } from '../../hooks/useDeviceLayout';
@@ -8,9 +8,11 @@ import EffectsColumn from './EffectsColumn';
 import FirstRunHint from './FirstRunHint';
 import FollowChip from './FollowChip';
 import { useBoard, useGrid } from './GridContext';
+import HelpLabel from './HelpLabel';
 import LaneControls from './LaneControls';
 import LanePreview from './LanePreview';
 import { createBoardLayout } from './model/boardLayout';
+import { fitRowsToSections } from './model/fitRows';
 import PaintSurface from './PaintSurface';
 import Playhead from './Playhead';
 import RowLegend from './RowLegend';
@@ -32,7 +34,10 @@ function PlaybackOverlay({ layout }) {
 }
 
 const BoardContent = memo(function BoardContent({ layout, onOpenSheet }) {
-  const { viewportStore } = useGrid();
+  const grid = useGrid();
+  const { viewportStore } = grid;
+
+  useLayoutEffect(() => fitRowsToSections(grid, layout), [grid, layout]);
 
   // A rotation can leave the board too narrow for the current zoom.
   useEffect(() => {
@@ -45,6 +50,7 @@ const BoardContent = memo(function BoardContent({ layout, onOpenSheet }) {
   return (
     <>
       <Ruler layout={layout} />
+      <HelpLabel style={[styles.rulerLabel, layout.columns.legend]}>Beats</HelpLabel>
       {layout.lanes.map((lane) => (
         <Fragment key={lane.track}>
           <LaneControls lane={lane} layout={layout} onOpenSheet={onOpenSheet} />
@@ -95,4 +101,5 @@ export default function GridBoard({ isCovered, onOpenSheet }) {
 
 const styles = StyleSheet.create({
   board: { flex: 1 },
+  rulerLabel: { top: 5 },
 });

@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { createRequiredContext } from '../../contexts/createRequiredContext';
@@ -38,12 +38,13 @@ export function GridProvider({ children }) {
     editorStore: useEditorStore(),
     playbackStore: usePlaybackStore(),
     preferencesStore: usePreferencesStore(),
+    isFocused: useNavigation().isFocused,
     isMotionReduced: useReducedMotion(),
   };
   const [grid] = useState(() => createGrid(dependencies));
 
-  useFocusEffect(useCallback(() => animatePlayback(grid), [grid]));
-  useFocusEffect(useCallback(() => followPlayback(grid), [grid]));
+  useEffect(() => animatePlayback(grid), [grid]);
+  useEffect(() => followPlayback(grid), [grid]);
 
   return <GridContext value={grid}>{children}</GridContext>;
 }

@@ -11,10 +11,10 @@ import { palette, radii, trackColors } from '../../constants/tokens';
 import { useEditor } from '../../contexts/stores';
 import { getSilenceReason, updateTrack } from '../../music/jam';
 import { setColorAlpha } from '../../utils/color';
-import { clampNumber } from '../../utils/math';
 import { useGrid } from './GridContext';
 import LaneButton from './LaneButton';
 import LevelMeter from './LevelMeter';
+import { getToggleHeight } from './model/boardLayout';
 import { SILENCE_LABELS } from './SilenceBadge';
 import { useSoundSlide } from './useSoundSlide';
 
@@ -28,7 +28,8 @@ function LaneControls({ lane, layout, onOpenSheet }) {
   const name = TRACK_LABELS[track];
   const color = trackColors[track];
   const isEnlarged = layout.lanes.length === 1;
-  const toggleStyle = [styles.toggle, { height: clampNumber(lane.height / 3, 0, 56) }];
+  const helpStyle = layout.isTablet && styles.withHelpLabel;
+  const toggleStyle = [styles.toggle, { height: getToggleHeight(lane) }, helpStyle];
 
   function changeTrack(changes) {
     editorStore.getState().applyUntrackedEdit((jam) => updateTrack(jam, track, changes));
@@ -71,7 +72,7 @@ function LaneControls({ lane, layout, onOpenSheet }) {
         holdLabel="Choose sound"
         onPress={handleIconPress}
         onHold={handleIconHold}
-        style={styles.icon}
+        style={[styles.icon, helpStyle]}
         {...touchHandlers}
       />
       <LaneButton
@@ -81,7 +82,7 @@ function LaneControls({ lane, layout, onOpenSheet }) {
         activeColor={muted ? palette.text : undefined}
         helpText="Mute"
         onPress={() => changeTrack({ muted: !muted })}
-        style={[toggleStyle, layout.isTablet && styles.labeledToggle]}
+        style={toggleStyle}
       />
       <LaneButton
         label={`Solo ${name}`}
@@ -92,7 +93,7 @@ function LaneControls({ lane, layout, onOpenSheet }) {
         holdLabel="Choose MIDI channel"
         onPress={() => changeTrack({ solo: !solo })}
         onHold={handleSoloHold}
-        style={[toggleStyle, layout.isTablet && styles.labeledToggle]}
+        style={toggleStyle}
       />
       <LevelMeter track={track} color={color} style={styles.meter} />
     </LinearGradient>
@@ -105,6 +106,6 @@ const styles = StyleSheet.create({
   column: { position: 'absolute', borderRadius: radii.control, overflow: 'hidden' },
   icon: { flex: 1 },
   toggle: { borderTopWidth: 1, borderTopColor: palette.inset },
-  labeledToggle: { paddingBottom: 10 },
+  withHelpLabel: { paddingBottom: 10 },
   meter: { top: 8, bottom: 8, right: 1.5, width: 2.5 },
 });

@@ -68,14 +68,14 @@ function LanePage({ lane, firstRow, stepWidth, ...page }) {
   const size = { width: stepCount * stepWidth + PAGE_OVERLAP, height: lane.height };
 
   return (
-    <Animated.View style={[styles.page, size, pageStyle]}>
+    <Animated.View testID={`${track}-page`} style={[styles.page, size, pageStyle]}>
       <Svg {...size}>
         <EmptyCells {...{ jamKey, track, firstStep, stepCount, geometry }} />
         {[...paths.fills].map(([color, path]) => (
           <MemoizedPath key={color} testID={`${track}-notes`} d={path} fill={color} />
         ))}
         {paths.accents !== '' && contrastBoost && (
-          <Path d={paths.accents} fill="none" stroke={palette.textOnBright} strokeWidth={4.5} />
+          <Path d={paths.accents} fill="none" stroke={palette.textOnBright} strokeWidth={3.4} />
         )}
         {paths.accents !== '' && (
           <MemoizedPath d={paths.accents} fill="none" stroke={palette.text} strokeWidth={2} />

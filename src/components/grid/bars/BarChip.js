@@ -23,16 +23,20 @@ export default function BarChip({
   color = palette.text,
   backgroundColor = palette.control,
   helpText,
+  disabled = false,
   style,
   children,
   ...buttonProps
 }) {
   return (
     <HoldableButton
+      disabled={disabled}
       style={[styles.chip, children && styles.padded, { backgroundColor }, style]}
       {...buttonProps}
     >
-      {Icon && <Icon size={20} color={color} style={styles.icon} />}
+      {Icon && (
+        <Icon size={20} color={disabled ? palette.controlStrong : color} style={styles.icon} />
+      )}
       {children}
       <HelpLabel style={styles.helpLabel}>{helpText}</HelpLabel>
     </HoldableButton>
@@ -48,6 +52,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     borderRadius: radii.pill,
+    // Only the icon of a disabled chip is dimmed, so that its help label stays readable.
+    opacity: 1,
   },
   padded: { paddingHorizontal: 12 },
   icon: { flexShrink: 0 },

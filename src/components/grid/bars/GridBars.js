@@ -15,18 +15,21 @@ import TempoChip from './TempoChip';
 
 /** From this width, every control fits in the top bar. */
 const MIN_SINGLE_BAR_WIDTH = 640;
+const MIN_UNCRAMPED_WIDTH = 370;
+const MIN_UNCRAMPED_SINGLE_BAR_WIDTH = 800;
 const MIN_ROOMY_BAR_WIDTH = 1000;
 
 /** Lays the Grid's controls around `children`: one top bar if it fits, else top and bottom. */
 export default function GridBars({ isPlugin, onOpenSheet, children }) {
   const { width, isTablet } = useDeviceLayout();
   const isSingleBar = width >= MIN_SINGLE_BAR_WIDTH;
+  const isCramped = width < (isSingleBar ? MIN_UNCRAMPED_SINGLE_BAR_WIDTH : MIN_UNCRAMPED_WIDTH);
   const singleBarChipStyle = width >= MIN_ROOMY_BAR_WIDTH ? styles.wideSections : styles.sections;
 
   const jamControls = (
     <>
-      <JamChip isPlugin={isPlugin} />
-      <KeyChip onPress={() => onOpenSheet({ name: 'key' })} />
+      <JamChip isPlugin={isPlugin} isCramped={isCramped} />
+      <KeyChip isCramped={isCramped} onPress={() => onOpenSheet({ name: 'key' })} />
       <HistoryButtons isNarrow={!isTablet} />
       <BarChip
         label="Share"

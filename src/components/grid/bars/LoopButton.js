@@ -11,8 +11,8 @@ const LOOP_DESCRIPTIONS = {
   song: 'Loop the whole song',
 };
 
-/** Near the button's center, on the board below it. */
-const CALLOUT_POSITION = { x: 185, y: 0 };
+/** The button's center on the board below it, near enough for a bubble on any layout. */
+export const LOOP_BUTTON_X = 185;
 
 /** A tap toggles section and song; a hold selects bank. */
 export default function LoopButton() {
@@ -23,7 +23,7 @@ export default function LoopButton() {
     editorStore.getState().applyUntrackedEdit((jam) => updateJam(jam, { loopMode: nextLoopMode }));
     boardStore
       .getState()
-      .showCallout({ ...CALLOUT_POSITION, text: LOOP_DESCRIPTIONS[nextLoopMode] });
+      .showCallout({ x: LOOP_BUTTON_X, y: 0, text: LOOP_DESCRIPTIONS[nextLoopMode] });
   }
 
   function handleHold() {

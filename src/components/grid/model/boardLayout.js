@@ -6,6 +6,7 @@ export const RULER_HEIGHT = 24;
 
 const MIN_ROW_HEIGHT = 16;
 const MIN_STEP_WIDTH = 16;
+const MAX_TOGGLE_HEIGHT = 56;
 /** Melody shows more than its minimum of rows only while every row stays this tall. */
 const COMFORTABLE_ROW_HEIGHT = 24;
 const MIN_MELODY_ROW_COUNT = 8;
@@ -114,6 +115,11 @@ export function createBoardLayout({ width, height, isTablet, enlargedTrack }) {
     lanesBottom,
     zoomStepCounts: columns.cells.width / 32 >= MIN_STEP_WIDTH ? [8, 16, 32] : [8, 16],
   };
+}
+
+/** Returns the height of the mute and solo buttons of `lane`. Its icon takes the rest. */
+export function getToggleHeight(lane) {
+  return Math.min(lane.height / 3, MAX_TOGGLE_HEIGHT);
 }
 
 /** Returns the lowest row that `lane` shows, given the row that the user last panned it to. */

@@ -49,7 +49,11 @@ export function createEffectControls({
     startSlide({ y }) {
       slide = { y, amount: getAmount(effectType) };
     },
-    moveSlide: ({ y }) => setAmount(slide.amount + (slide.y - y) / lane.height),
+    moveSlide(event) {
+      // A rotation creates these controls anew in the middle of a slide.
+      slide ??= { y: event.y, amount: getAmount(effectType) };
+      setAmount(slide.amount + (slide.y - event.y) / lane.height);
+    },
     performAction(actionName) {
       if (actionName === 'activate') {
         selectNextEffect();

@@ -92,15 +92,13 @@ export function createPaintGesture({ editorStore, boardStore, clock, feedback })
         clock.getMonotonicMs() - lastTap.endTimeMs <= DOUBLE_TAP_TIMEOUT_MS &&
         isSameNote(lastTap, { sectionId, cell });
       const firstTap = isSecondTap ? lastTap : null;
-      const note =
-        firstTap?.note ??
-        findNote(getSection(getJam(), sectionId), cell) ??
-        createNote(getJam(), cell);
+      const existingNote = findNote(getSection(getJam(), sectionId), cell);
+      const note = firstTap?.note ?? existingNote ?? createNote(getJam(), cell);
       const stroke = { track, points: [point] };
       lastTap = null;
       touch = { target, sectionId, cell, note, firstTap, stroke, startPosition: position };
       touch.previewCell = cell;
-      if (track === 'chords') {
+      if (existingNote?.track === 'chords') {
         touch.holdTimer = setInterval(advanceHeldChord, HOLD_DURATION_MS);
       }
       feedback.playNote(firstTap ? { ...note, accent: !note.accent } : note, target, position);

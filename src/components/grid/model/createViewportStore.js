@@ -1,7 +1,7 @@
-import { withTiming } from 'react-native-reanimated';
+import { cancelAnimation, withTiming } from 'react-native-reanimated';
 import { createStore } from 'zustand/vanilla';
 import { DOUBLE_TAP_TIMEOUT_MS } from '../../../constants/gestures';
-import { STEPS_PER_BAR } from '../../../constants/music';
+import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../../../constants/music';
 import { TRANSITION_DURATION_MS } from '../../../constants/tokens';
 import { getSection } from '../../../music/sections';
 import { createSegment, getLoopSectionIds } from '../../../music/songOrder';
@@ -23,6 +23,7 @@ const floorToBar = (step) => Math.floor(step / STEPS_PER_BAR) * STEPS_PER_BAR;
  */
 export function createViewportStore({ editorStore, playbackStore, motion }) {
   let panStep = 0;
+  let isHeld = false;
   let frozenPosition = null;
   let settleTimer = null;
 
@@ -42,16 +43,11 @@ export function createViewportStore({ editorStore, playbackStore, motion }) {
       (loopSectionId) => getSection(jam, loopSectionId).lengthSteps
     );
     const visibleStepCount = Math.min(zoomStepCount, Math.max(...sectionLengths));
-    const barStep = floorToBar(Math.max(0, playback.getPosition()));
+    const barStep = floorToBar(Math.max(0, Math.round(playback.getPosition())));
     const fromStep = getScrollStep(barStep, visibleStepCount);
     const toStep = barStep + STEPS_PER_BAR + (visibleStepCount * 3) / 4 + OVERSCAN_STEPS;
     const pages = createPages(playback.getSegments(fromStep, toStep), fromStep, toStep, true);
     return { visibleStepCount, pages };
-  }
-
-  function setFrozenPosition(position) {
-    frozenPosition = position;
-    motion.frozenPosition.set(position);
   }
 
   return createStore((set, get) => {
@@ -85,7 +81,12 @@ export function createViewportStore({ editorStore, playbackStore, motion }) {
 
     function setMode(mode) {
       clearTimeout(settleTimer);
-      setFrozenPosition(null);
+      isHeld = false;
+      frozenPosition = null;
+      // In other modes the shared value stays: the scrolling pages are drawn until React commits.
+      if (mode === 'scrolling') {
+        motion.frozenPosition.set(null);
+      }
       if (mode !== get().mode) {
         set({ mode });
       }
@@ -110,15 +111,19 @@ export function createViewportStore({ editorStore, playbackStore, motion }) {
       return { sectionId: page.sectionId, leftStep: leftStep - page.viewStep + page.firstStep };
     }
 
-    /** Stops following playback, and slides to the nearest whole step of the located section. */
+    /** Stops following playback, and slides to the nearest beat of the located section. */
     function settleView({ sectionId, leftStep } = locateSection(1 / 4)) {
-      if (get().mode === 'still') {
+      const wasFollowing = get().mode !== 'still';
+      const wasHeld = isHeld;
+      setMode('still');
+      if (!wasFollowing) {
+        // A finger may have stopped an earlier slide.
+        panTo(panStep, { isAnimated: wasHeld });
         return;
       }
-      setMode('still');
       editorStore.getState().selectSection(sectionId);
       motion.panStep.set(leftStep);
-      panTo(Math.round(leftStep), { isAnimated: true });
+      panTo(Math.round(leftStep / STEPS_PER_BEAT) * STEPS_PER_BEAT, { isAnimated: true });
     }
 
     return {
@@ -133,7 +138,7 @@ export function createViewportStore({ editorStore, playbackStore, motion }) {
       settleView,
       getPanStep: () => panStep,
       snapToStep: () => panTo(Math.round(panStep), { isAnimated: true }),
-      isHeld: () => frozenPosition !== null,
+      isHeld: () => isHeld,
 
       /** Zooms around the center of the view. */
       setZoom(zoomStepCount) {
@@ -145,15 +150,18 @@ export function createViewportStore({ editorStore, playbackStore, motion }) {
       /** Stops the view under a finger. It needs no render, so a tap costs only its edit. */
       holdView() {
         clearTimeout(settleTimer);
-        if (get().mode !== 'still' && frozenPosition === null) {
-          setFrozenPosition(motion.playPosition.get());
+        isHeld = true;
+        cancelAnimation(motion.panStep);
+        if (get().mode === 'scrolling') {
+          frozenPosition ??= motion.playPosition.get();
+          motion.frozenPosition.set(frozenPosition);
         }
       },
 
       /** Settles a held view on `location` unless a second tap comes first. */
       releaseView(location) {
         clearTimeout(settleTimer);
-        if (frozenPosition !== null) {
+        if (isHeld) {
           settleTimer = setTimeout(() => settleView(location), DOUBLE_TAP_TIMEOUT_MS);
         }
       },

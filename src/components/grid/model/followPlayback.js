@@ -2,7 +2,13 @@
  * Keeps the viewport in step with playback and with the edited section. `getFollowMode()` returns
  * 'scrolling' or 'paging'. Returns a function that stops following.
  */
-export function followPlayback({ viewportStore, editorStore, playbackStore, getFollowMode }) {
+export function followPlayback({
+  viewportStore,
+  editorStore,
+  playbackStore,
+  getFollowMode,
+  isFocused,
+}) {
   const viewport = viewportStore.getState();
   const isFollowing = () => viewportStore.getState().mode !== 'still';
   // A section that the user selected while the view was following. Following resumes there.
@@ -20,7 +26,8 @@ export function followPlayback({ viewportStore, editorStore, playbackStore, getF
   }
 
   function handleStep({ sectionId, sectionStep }) {
-    if (viewport.isHeld()) {
+    if (viewport.isHeld() || !isFocused()) {
+      queuedSectionId = null;
       return;
     }
     if (sectionId === queuedSectionId && sectionStep === 0) {
@@ -59,7 +66,6 @@ export function followPlayback({ viewportStore, editorStore, playbackStore, getF
     viewport.refreshView();
   }
 
-  viewport.refreshView();
   handlePlayingChange(playbackStore.getState().isPlaying);
   const unsubscribers = [
     playbackStore.subscribe(({ isPlaying }, previous) => {

@@ -83,7 +83,7 @@ function showSoundingNotes(motion, jam, track, notes, sectionStep) {
 }
 
 /** Drives `motion` from the steps that are heard. Returns a function that stops it. */
-export function animatePlayback({ motion, editorStore, playbackStore }) {
+export function animatePlayback({ motion, editorStore, playbackStore, isFocused }) {
   function handleStep({ step, sectionId, sectionStep }) {
     const { jam } = editorStore.getState();
     const { getPosition, getStepSeconds } = playbackStore.getState();
@@ -99,23 +99,20 @@ export function animatePlayback({ motion, editorStore, playbackStore }) {
     }
   }
 
-  function resetMotion() {
-    motion.playAnchor.set(null);
-    motion.playPosition.set(Math.max(0, playbackStore.getState().getPosition()));
-    motion.playingSegment.set(null);
+  // After a stop the position stays, because the scrolling pages are drawn until React commits.
+  function handlePlayingChange({ isPlaying }, previous) {
+    if (isPlaying !== previous.isPlaying) {
+      motion.playAnchor.set(null);
+      motion.playingSegment.set(null);
+    }
+    if (isPlaying && !previous.isPlaying) {
+      motion.playPosition.set(Math.max(0, playbackStore.getState().getPosition()));
+    }
   }
 
-  resetMotion();
   const unsubscribers = [
-    playbackStore.getState().subscribeToSteps(handleStep),
-    playbackStore.subscribe(({ isPlaying }, previous) => {
-      if (isPlaying !== previous.isPlaying) {
-        resetMotion();
-      }
-    }),
+    playbackStore.getState().subscribeToSteps((step) => isFocused() && handleStep(step)),
+    playbackStore.subscribe(handlePlayingChange),
   ];
-  return () => {
-    unsubscribers.forEach((unsubscribe) => unsubscribe());
-    resetMotion();
-  };
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
