@@ -1,10 +1,12 @@
-const { name, slug, scheme, version } = require('../app.json').expo;
+const { name, slug, scheme, version, ios, android } = require('../app.json').expo;
 
 module.exports = {
   name,
   slug,
   scheme,
   version,
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
   platforms: ['ios', 'android', 'web'],
   web: { bundler: 'metro', output: 'single' },
 };
