@@ -6,7 +6,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useEffect } from 'react';
 import { palette } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
-import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { useJamImport } from '../../hooks/useJamImport';
 import PageScreen from '../PageScreen';
 import PillButton from '../PillButton';
@@ -20,12 +20,10 @@ export default function ImportFailurePage({ failure }) {
   const navigation = useNavigation();
   const { screenReader } = useServices();
   const { pasteLink, openFile } = useJamImport();
-  const { isLandscape, isTablet } = useDeviceLayout();
+  const { isRotatedPhone } = usePageLayout();
   const message = getFailureMessage(failure);
   const isLink = failure.origin === 'link';
   const originIcon = isLink ? Unlink : FileX;
-  // On a phone in landscape the icon would push Cancel off the screen.
-  const hasRoomForIcon = isTablet || !isLandscape;
 
   useEffect(() => {
     screenReader.announce(`${TITLE}. ${message}`);
@@ -34,7 +32,8 @@ export default function ImportFailurePage({ failure }) {
   return (
     <PageScreen isModal>
       <StatusMessage
-        icon={hasRoomForIcon ? originIcon : undefined}
+        // On a rotated phone the icon would push Cancel off the screen.
+        icon={isRotatedPhone ? undefined : originIcon}
         color={palette.error}
         title={TITLE}
         message={message}

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_CONTENT_WIDTH, palette } from '../../constants/tokens';
+import { MAX_CONTENT_WIDTH, palette, space } from '../../constants/tokens';
 import { useJamLibrary } from '../../contexts/stores';
-import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import { usePageLayout } from '../../hooks/usePageLayout';
+import { showToast } from '../../services/showToast';
 import { clampNumber } from '../../utils/math';
 import AppText from '../AppText';
 import PageHeader from '../PageHeader';
@@ -31,30 +32,33 @@ export default function ImportPreviewPage({ preview }) {
   const { origin, content, description, importSummary } = preview;
   const navigation = useNavigation();
   const importJam = useJamLibrary((state) => state.importJam);
-  const layout = useDeviceLayout();
+  const layout = usePageLayout();
   const [isSaving, setIsSaving] = useState(false);
-  const { isLandscape } = layout;
+  const { isLandscape, isTablet, isRotatedPhone } = layout;
 
   async function handleLoad() {
     setIsSaving(true);
     await importJam(content);
     navigation.popTo('Grid');
+    if (origin === 'lesson') {
+      showToast({ type: 'info', title: 'Try this', message: description });
+    }
   }
 
-  // In landscape the buttons join the top bar, which leaves the height to the picture.
+  // The buttons are in the top bar on a rotated phone, in the footer upright, inline on a tablet.
   const buttons = (
     <View style={styles.buttons}>
       <PillButton
         label="Cancel"
         variant="secondary"
-        isCompact={isLandscape}
+        isCompact={isRotatedPhone}
         disabled={isSaving}
         onPress={() => navigation.goBack()}
         style={styles.cancelButton}
       />
       <PillButton
         label="Load"
-        isCompact={isLandscape}
+        isCompact={isRotatedPhone}
         isBusy={isSaving}
         onPress={handleLoad}
         style={styles.loadButton}
@@ -72,10 +76,10 @@ export default function ImportPreviewPage({ preview }) {
     <PageScreen
       isModal
       maxWidth={isLandscape ? TWO_COLUMN_MAX_WIDTH : MAX_CONTENT_WIDTH}
-      actions={isLandscape ? buttons : null}
-      footer={isLandscape ? null : buttons}
+      actions={isRotatedPhone ? buttons : null}
+      footer={isTablet || isLandscape ? null : buttons}
     >
-      <View style={isLandscape ? styles.columns : styles.stack}>
+      <View style={[isLandscape ? styles.columns : styles.stack, isTablet && styles.centered]}>
         <View style={[styles.stack, isLandscape && styles.column]}>
           {!isLandscape && header}
           <PreviewPlayer jam={content} pictureHeight={getPictureHeight(layout)} />
@@ -85,6 +89,7 @@ export default function ImportPreviewPage({ preview }) {
           {origin === 'lesson' && <LessonTip description={description} />}
           <JamFacts jam={content} />
           {importSummary && <MidiSummaryCard jam={content} importSummary={importSummary} />}
+          {isTablet && <View style={styles.inlineButtons}>{buttons}</View>}
           <AppText variant="caption" color={palette.textSecondary} style={styles.footnote}>
             Load adds it to your jams. Nothing is replaced.
           </AppText>
@@ -96,9 +101,11 @@ export default function ImportPreviewPage({ preview }) {
 
 const styles = StyleSheet.create({
   stack: { gap: 12 },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: 24 },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  centered: { marginVertical: 'auto', paddingBottom: space.xl * 2 },
   column: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  inlineButtons: { marginTop: space.md },
   cancelButton: { flexGrow: 1 },
   loadButton: { flexGrow: 3, minWidth: 120 },
   footnote: { textAlign: 'center' },
