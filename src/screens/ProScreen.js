@@ -8,19 +8,16 @@ import PurchaseActions from '../components/pro/PurchaseActions';
 import UnlockedActions from '../components/pro/UnlockedActions';
 import { space } from '../constants/tokens';
 import { usePro, useProStore } from '../contexts/stores';
-import { useDeviceLayout } from '../hooks/useDeviceLayout';
+import { usePageLayout } from '../hooks/usePageLayout';
 
 const MAX_WIDTHS = { oneColumn: 560, twoColumns: 980 };
-const MIN_PICTURE_HEIGHTS = { phone: 64, rotatedPhone: 140, tablet: 240 };
-/** With larger text a fixed footer would cover most of a phone's screen. */
-const MAX_FOOTER_FONT_SCALE = 1.3;
 
 /** Sells and restores Pro. Once unlocked, it continues to the route `nextRoute`, if given. */
 export default function ProScreen({ navigation, route }) {
   const proStore = useProStore();
   const isPro = usePro((state) => state.isPro);
   const isFocused = useIsFocused();
-  const { fontScale, isLandscape, isTablet } = useDeviceLayout();
+  const { isLandscape, isTablet, isShortScreen, hasFixedFooter } = usePageLayout();
   const nextRoute = route.params?.nextRoute;
 
   useEffect(() => {
@@ -37,28 +34,27 @@ export default function ProScreen({ navigation, route }) {
   }, [isPro, isFocused, nextRoute, navigation]);
 
   const actions = isPro ? <UnlockedActions /> : <PurchaseActions />;
-  const phoneLayout = isLandscape ? 'rotatedPhone' : 'phone';
-  const hasFooter = !isLandscape && !isTablet && fontScale <= MAX_FOOTER_FONT_SCALE;
 
   return (
     <PageScreen
       isModal
-      footer={hasFooter ? actions : null}
+      footer={hasFixedFooter ? actions : null}
       maxWidth={isLandscape ? MAX_WIDTHS.twoColumns : MAX_WIDTHS.oneColumn}
     >
       <View
         style={[
           styles.content,
+          isShortScreen && styles.compact,
           isTablet ? styles.centered : styles.filling,
           isLandscape && styles.columns,
         ]}
       >
         <View style={isLandscape ? styles.column : styles.filling}>
-          <ProHero minPictureHeight={MIN_PICTURE_HEIGHTS[isTablet ? 'tablet' : phoneLayout]} />
+          <ProHero />
         </View>
         <View style={[styles.details, isLandscape && styles.column]}>
           <BenefitList isUnlocked={isPro} />
-          {!hasFooter && actions}
+          {!hasFixedFooter && actions}
         </View>
       </View>
     </PageScreen>
@@ -67,9 +63,10 @@ export default function ProScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   content: { gap: space.screen },
+  compact: { gap: 12 },
   filling: { flexGrow: 1 },
   centered: { marginVertical: 'auto', paddingBottom: space.xl * 2 },
-  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
+  columns: { flexDirection: 'row', gap: space.lg },
   column: { flex: 1 },
   details: { gap: space.screen },
 });

@@ -1,4 +1,5 @@
 import { useExporter } from '../../contexts/stores';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import PillButton from '../PillButton';
 import CaptionedAction from './CaptionedAction';
 
@@ -6,11 +7,13 @@ import CaptionedAction from './CaptionedAction';
 export default function CancelButton() {
   const isCancelling = useExporter((state) => state.status === 'cancelling');
   const cancel = useExporter((state) => state.cancel);
+  const { isRotatedPhone } = usePageLayout();
   return (
     <CaptionedAction caption="Keep Tonetile open until it finishes">
       <PillButton
         variant="secondary"
         label={isCancelling ? 'Cancelling…' : 'Cancel'}
+        isCompact={isRotatedPhone}
         isBusy={isCancelling}
         onPress={cancel}
       />

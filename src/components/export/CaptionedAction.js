@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../../constants/tokens';
-import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import AppText from '../AppText';
 
 /** A button, given as `children`, with a caption below it, or beside it on a rotated phone. */
 export default function CaptionedAction({ caption, isWarning = false, children }) {
-  const { isTablet, isLandscape } = useDeviceLayout();
+  const { isRotatedPhone } = usePageLayout();
   return (
-    <View style={isLandscape && !isTablet ? styles.row : styles.column}>
+    <View style={isRotatedPhone ? styles.row : styles.column}>
       {children}
       <AppText
         variant="caption"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import { useExporter, usePlayback, usePro } from '../../contexts/stores';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import {
   estimateAudioByteCount,
   getExportedTracks,
@@ -31,6 +32,7 @@ export default function ExportButton({ request }) {
   const isPro = usePro((state) => state.isPro);
   const exportJam = useExporter((state) => state.exportJam);
   const stopPlayback = usePlayback((state) => state.stop);
+  const { isRotatedPhone } = usePageLayout();
   const isEmpty = getExportedTracks(request).length === 0;
 
   function startExport() {
@@ -48,6 +50,7 @@ export default function ExportButton({ request }) {
         <PillButton
           icon={Share}
           label={FORMAT_OPTIONS[request.format].actionLabel}
+          isCompact={isRotatedPhone}
           disabled={isEmpty}
           onPress={startExport}
         />
@@ -55,6 +58,7 @@ export default function ExportButton({ request }) {
         <PillButton
           icon={Lock}
           label="Unlock Pro to export"
+          isCompact={isRotatedPhone}
           onPress={() => navigation.navigate('Pro', { nextRoute: 'Export' })}
         />
       )}

@@ -23,7 +23,7 @@ export const FORMAT_OPTIONS = {
     actionLabel: 'Export stems',
     progressLabel: 'Rendering stems',
     doneLabel: 'Your stems are ready',
-    benefit: { title: 'Stems', description: 'Each lane on its own, ready to mix' },
+    benefit: { title: 'Stems', description: 'Every lane, ready to mix' },
   },
   midi: {
     icon: Piano,
@@ -33,6 +33,6 @@ export const FORMAT_OPTIONS = {
     actionLabel: 'Export MIDI',
     progressLabel: 'Writing the MIDI file',
     doneLabel: 'Your MIDI file is ready',
-    benefit: { title: 'MIDI', description: 'Carry on in any music workstation' },
+    benefit: { title: 'MIDI', description: 'For any music workstation' },
   },
 };

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radii, space } from '../../constants/tokens';
 import { useEditor } from '../../contexts/stores';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { EXAMPLES } from '../../music/examples';
 import { setColorAlpha } from '../../utils/color';
 import AppText from '../AppText';
@@ -11,6 +12,7 @@ import SectionThumbnail from '../SectionThumbnail';
 const GRADIENT_COLORS = ['#b04fd9', palette.primary];
 const GRADIENT_END = { x: 0.75, y: 0.7 };
 const MIN_PICTURED_NOTE_COUNT = 8;
+const MIN_PICTURE_HEIGHTS = { phone: 64, tablet: 240 };
 
 function findFullestSection(jam) {
   return jam?.sections.reduce(
@@ -26,11 +28,30 @@ function selectPicture(openJam) {
   return { jam, section: findFullestSection(jam) };
 }
 
-/** The gradient card of the Pro screen. Its picture of the open jam takes any spare height. */
-export default function ProHero({ minPictureHeight }) {
+function JamPicture({ minHeight }) {
   const openJam = useEditor((state) => state.jam);
   const picture = useMemo(() => selectPicture(openJam), [openJam]);
   const [{ width, height }, setPictureLayout] = useState({ width: 0, height: 0 });
+
+  return (
+    <View style={styles.frame}>
+      <View
+        style={[styles.pictureArea, { minHeight }]}
+        onLayout={(event) => setPictureLayout(event.nativeEvent.layout)}
+      >
+        <View style={StyleSheet.absoluteFill}>
+          <SectionThumbnail {...picture} width={width} height={height} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The gradient card of the Pro screen. Its picture of the open jam takes any spare height. */
+export default function ProHero() {
+  const { isTablet, isLandscape, isShortScreen } = usePageLayout();
+  // On a short upright screen the picture would push the benefits under the footer.
+  const hasPicture = isLandscape || !isShortScreen;
 
   return (
     <View style={styles.glow}>
@@ -40,23 +61,21 @@ export default function ProHero({ minPictureHeight }) {
         end={GRADIENT_END}
         style={styles.card}
       >
-        <View style={styles.frame}>
-          <View
-            style={[styles.pictureArea, { minHeight: minPictureHeight }]}
-            onLayout={(event) => setPictureLayout(event.nativeEvent.layout)}
-          >
-            <View style={StyleSheet.absoluteFill}>
-              <SectionThumbnail {...picture} width={width} height={height} />
-            </View>
-          </View>
-        </View>
+        {hasPicture && (
+          <JamPicture minHeight={MIN_PICTURE_HEIGHTS[isTablet ? 'tablet' : 'phone']} />
+        )}
         <View style={styles.text}>
           <View accessible role="heading" aria-label="Tonetile Pro" style={styles.title}>
             <AppText variant="title" maxFontSizeMultiplier={1.5}>
               Tonetile
             </AppText>
             <View style={styles.badge}>
-              <AppText variant="subheading" color={palette.textOnBright} style={styles.badgeText}>
+              <AppText
+                variant="subheading"
+                maxFontSizeMultiplier={1.2}
+                color={palette.textOnBright}
+                style={styles.badgeText}
+              >
                 PRO
               </AppText>
             </View>

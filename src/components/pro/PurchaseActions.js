@@ -2,8 +2,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
-import { palette } from '../../constants/tokens';
+import { palette, space } from '../../constants/tokens';
 import { usePro } from '../../contexts/stores';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import AppText from '../AppText';
 import NoticeRow from '../NoticeRow';
 import PillButton from '../PillButton';
@@ -51,28 +52,36 @@ export default function PurchaseActions() {
   const state = usePro((currentState) => currentState);
   const { operation, priceStatus, restore } = state;
   const notice = state.notice ?? (priceStatus === 'unavailable' ? 'unreachable' : null);
+  const { isRotatedPhone, hasFixedFooter } = usePageLayout();
+  const isHorizontal = isRotatedPhone && hasFixedFooter;
 
   return (
-    <View style={styles.container}>
+    <View style={styles.stack}>
       {notice && <NoticeRow {...NOTICES[notice]} />}
-      <PillButton {...getMainButtonProps(state)} />
-      <View>
-        <AppText variant="caption" color={palette.textSecondary} style={styles.caption}>
-          Pay once. No subscription.
-        </AppText>
-        <PillButton
-          variant="plain"
-          label={operation === 'restoring' ? 'Restoring…' : 'Restore purchase'}
-          isBusy={operation === 'restoring'}
-          disabled={operation !== null}
-          onPress={restore}
-        />
+      <View style={isHorizontal ? styles.row : styles.stack}>
+        <View style={isHorizontal && styles.column}>
+          <PillButton {...getMainButtonProps(state)} />
+        </View>
+        <View style={isHorizontal && styles.column}>
+          <AppText variant="caption" color={palette.textSecondary} style={styles.caption}>
+            Pay once. No subscription.
+          </AppText>
+          <PillButton
+            variant="plain"
+            label={operation === 'restoring' ? 'Restoring…' : 'Restore purchase'}
+            isBusy={operation === 'restoring'}
+            disabled={operation !== null}
+            onPress={restore}
+          />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 12 },
+  stack: { gap: 12 },
+  row: { flexDirection: 'row-reverse', alignItems: 'center', gap: space.lg },
+  column: { flex: 1 },
   caption: { textAlign: 'center' },
 });
