@@ -11,7 +11,7 @@ export default function GestureGuideScreen() {
   return (
     <PageScreen
       title="Gesture guide"
-      subtitle="Try anything: Undo takes back each edit"
+      subtitle="Try anything: you can always undo"
       maxWidth={MAX_PAGE_WIDTH}
     >
       <GestureGroup title="Painting" gestures={PAINTING_GESTURES} />

@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { ActionSheetCustom } from 'react-native-actionsheet';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette, radii, space } from '../../constants/tokens';
-import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import { clampNumber } from '../../utils/math';
 import AppText from '../AppText';
 import IconBadge from '../IconBadge';
 
+/** One line at this scale fits every row height, so only the two-line title grows. */
 const MAX_FONT_SCALE = 1.5;
 const HEIGHTS = { title: 68, row: 56, cancel: 52 };
 /** All five actions fit on a phone in landscape. */
@@ -16,16 +17,16 @@ const COMPACT_HEIGHTS = { title: 52, row: 44, cancel: 44 };
 /** The library sizes the sheet by adding up these heights and margins, so each is a number. */
 function useSheetStyles() {
   const insets = useSafeAreaInsets();
-  const { fontScale, isLandscape, isTablet } = useDeviceLayout();
-  const { title, row, cancel } = isLandscape && !isTablet ? COMPACT_HEIGHTS : HEIGHTS;
+  const { fontScale, isRotatedPhone } = usePageLayout();
+  const { title, row, cancel } = isRotatedPhone ? COMPACT_HEIGHTS : HEIGHTS;
   const scale = clampNumber(fontScale, 1, MAX_FONT_SCALE);
   return {
     ...sheetStyles,
     titleBox: { ...sheetStyles.titleBox, height: title * scale },
-    buttonBox: { ...sheetStyles.buttonBox, height: row * scale },
+    buttonBox: { ...sheetStyles.buttonBox, height: row },
     cancelButtonBox: {
       ...sheetStyles.cancelButtonBox,
-      height: cancel * scale,
+      height: cancel,
       marginBottom: Math.max(insets.bottom, space.md),
     },
   };

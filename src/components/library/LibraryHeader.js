@@ -36,7 +36,7 @@ export default function LibraryHeader({ jamCount, query, onQueryChange }) {
         {hasSearch && (
           <TextField
             label="Search"
-            placeholder="Search by name"
+            placeholder="Search jams"
             icon={Search}
             value={query}
             onChangeText={onQueryChange}

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { StyleSheet } from 'react-native';
 import { palette } from '../../constants/tokens';
 import { useJamLibrary } from '../../contexts/stores';
-import { useDeviceLayout } from '../../hooks/useDeviceLayout';
+import { usePageLayout } from '../../hooks/usePageLayout';
 import PillButton from '../PillButton';
 import StatusMessage from '../StatusMessage';
 
@@ -13,8 +13,8 @@ import StatusMessage from '../StatusMessage';
 export default function LibraryPlaceholder({ query, onClearQuery, onNewJam }) {
   const status = useJamLibrary((state) => state.status);
   const loadSummaries = useJamLibrary((state) => state.loadSummaries);
-  const { isLandscape, isTablet } = useDeviceLayout();
-  const hasRoomForIcon = isTablet || !isLandscape;
+  const { isRotatedPhone } = usePageLayout();
+  const hasRoomForIcon = !isRotatedPhone;
 
   if (status === 'loading') {
     return <StatusMessage isLoading title="Finding your jams" />;

@@ -130,6 +130,6 @@ const styles = StyleSheet.create({
   field: { flexGrow: 3, flexBasis: 240, gap: 6 },
   hints: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.xs },
   error: { flex: 1 },
-  buttons: { flexGrow: 1, flexBasis: 210, flexDirection: 'row', gap: space.sm },
-  button: { flexGrow: 1 },
+  buttons: { flexGrow: 1, flexBasis: 210, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1, paddingHorizontal: space.sm },
 });

@@ -5,6 +5,7 @@ import { TRACK_ICONS } from '../../constants/icons';
 import { TRACK_LABELS } from '../../constants/labels';
 import { HAPTIC_SOURCES } from '../../constants/preferences';
 import { palette, radii, space, trackColors } from '../../constants/tokens';
+import { useDeviceLayout } from '../../hooks/useDeviceLayout';
 import AppText from '../AppText';
 import PressableScale from '../PressableScale';
 
@@ -12,8 +13,11 @@ const SOURCE_LABELS = { accents: 'Accents', beat: 'Beat', ...TRACK_LABELS };
 const SOURCE_ICONS = { accents: Sparkles, beat: Metronome, ...TRACK_ICONS };
 const SOURCE_COLORS = { accents: palette.text, beat: palette.live, ...trackColors };
 
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+
 /** Picks what the haptics follow: accents, the beat or one track. */
 export default function HapticSourcePicker({ value, onChange }) {
+  const minWidth = useDeviceLayout().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33%';
   return (
     <View role="radiogroup" aria-label="What you feel" style={styles.group}>
       {HAPTIC_SOURCES.map((source) => {
@@ -26,7 +30,7 @@ export default function HapticSourcePicker({ value, onChange }) {
             label={SOURCE_LABELS[source]}
             aria-checked={isSelected}
             onPress={() => onChange(source)}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            style={[styles.option, { minWidth }, isSelected && styles.selectedOption]}
           >
             <Icon size={18} color={isSelected ? palette.text : SOURCE_COLORS[source]} />
             <AppText
@@ -53,7 +57,6 @@ const styles = StyleSheet.create({
   },
   option: {
     flexGrow: 1,
-    minWidth: '33%',
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.xs,

@@ -2,16 +2,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { Image, StyleSheet, View } from 'react-native';
 import appConfig from '../../../../app.json';
 import { palette, radii, space } from '../../../constants/tokens';
+import { useDeviceLayout } from '../../../hooks/useDeviceLayout';
 import { setColorAlpha } from '../../../utils/color';
 import AppText from '../../AppText';
 
 const APP_MARK = require('../../../../assets/splash-icon.png');
 
+const MIN_TEXT_WIDTH = 140;
 const GRADIENT_COLORS = [setColorAlpha(palette.primary, 0.6), setColorAlpha(palette.primary, 0.1)];
 
 /** The app's mark, name and version. */
 export default function AppSummaryCard() {
   const { name, version } = appConfig.expo;
+  const { fontScale } = useDeviceLayout();
   return (
     <LinearGradient
       colors={GRADIENT_COLORS}
@@ -20,7 +23,7 @@ export default function AppSummaryCard() {
       style={styles.card}
     >
       <Image aria-hidden source={APP_MARK} style={styles.mark} />
-      <View accessible style={styles.text}>
+      <View accessible style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="heading" style={styles.name}>
           {name}
         </AppText>
@@ -36,14 +39,14 @@ export default function AppSummaryCard() {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.xs,
     padding: space.sm,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: palette.border,
   },
   mark: { width: 104, height: 104 },
-  text: { flex: 1, gap: space.xs, paddingVertical: space.sm },
+  text: { flexGrow: 1, flexShrink: 1, gap: space.xs, padding: space.sm },
   name: { fontSize: 24 },
 });

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CREDITS } from '../../../constants/licenses';
 import { palette, space, TOUCH_TARGET_SIZE } from '../../../constants/tokens';
 import AppText from '../../AppText';
@@ -20,10 +20,12 @@ export default function CreditList({ onSelect }) {
             onPress={() => onSelect(credit)}
             style={[styles.row, index > 0 && styles.dividedRow]}
           >
-            <AppText style={styles.name}>{credit.name}</AppText>
-            <AppText variant="caption" color={palette.textSecondary} style={styles.licenses}>
-              {credit.licenseIds.join(', ')}
-            </AppText>
+            <View style={styles.text}>
+              <AppText style={styles.name}>{credit.name}</AppText>
+              <AppText variant="caption" color={palette.textSecondary}>
+                {credit.licenseIds.join(', ')}
+              </AppText>
+            </View>
             <ChevronRight size={16} color={palette.textSecondary} />
           </PressableScale>
         ))}
@@ -42,6 +44,13 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   dividedRow: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.border },
-  name: { flex: 1, fontSize: 14 },
-  licenses: { maxWidth: '40%', textAlign: 'right' },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  name: { flexShrink: 1, fontSize: 14 },
 });
