@@ -34,7 +34,8 @@ export function createRenderQueue(signal) {
     render.result = render.context.startRendering();
     render.ending = Promise.allSettled([render.result]).then(() => activeRenders.delete(render));
     activeRenders.add(render);
-    return render;
+    // Returning the context too would keep it alive, through lastAdmission, after it has finished.
+    return { result: render.result };
   }
 
   return {

@@ -10,11 +10,11 @@ import { createTimeline, createVoicePlanner } from './createVoicePlanner';
 /** The time in which the filters and envelope followers forget their input. */
 const SETTLING_SECONDS = 0.2;
 
-/**
- * A slice and its pre-roll. It is at least twice the longest pre-roll, which therefore comes from
- * the previous slice alone.
- */
-const CONTEXT_FRAME_COUNT = alignToQuantum(getFrameCount(10));
+/** The slices in progress, with their pre-rolls, cover at most this. It bounds the memory. */
+const MAX_PENDING_FRAME_COUNT = getFrameCount(20);
+
+/** The shortest slice with its pre-roll. Three of them render at once. */
+const MIN_CONTEXT_FRAME_COUNT = alignToQuantum(getFrameCount(6.5));
 
 const MAX_NOTE_STEP_COUNT = Math.max(...GRID_LENGTHS);
 
@@ -22,6 +22,17 @@ const MAX_NOTE_STEP_COUNT = Math.max(...GRID_LENGTHS);
 function getEffectTailSeconds(jam, tracks) {
   const hasSend = tracks.some((track) => jam.tracks[track].effects.reverbDelay > 0);
   return SETTLING_SECONDS + (hasSend ? getSendTailSeconds(jam.bpm) : 0);
+}
+
+/** A slice is at least as long as its pre-roll, which therefore comes from one earlier slice. */
+function planSlices(effectTailSeconds) {
+  const preRollFrameCount = alignToQuantum(getFrameCount(effectTailSeconds));
+  const contextFrameCount = Math.max(2 * preRollFrameCount, MIN_CONTEXT_FRAME_COUNT);
+  return {
+    preRollFrameCount,
+    sliceFrameCount: contextFrameCount - preRollFrameCount,
+    maxPendingSliceCount: Math.floor(MAX_PENDING_FRAME_COUNT / contextFrameCount),
+  };
 }
 
 /** Returns how long a voice of `sounds` can sound after the end of its note. */
@@ -61,15 +72,13 @@ export async function planExport({ jam, sectionIds, barCount, isSeamless, sounds
   const timeline = createTimeline(jam, sectionIds, stepCount);
   const tracks = Object.keys(sounds);
   const effectTailSeconds = getEffectTailSeconds(jam, tracks);
-  const preRollFrameCount = alignToQuantum(getFrameCount(effectTailSeconds));
   // No note that starts more than this many steps before a frame affects that frame.
   const historyStepCount =
     MAX_NOTE_STEP_COUNT +
     Math.ceil((getVoiceTailSeconds(sounds) + effectTailSeconds) / getStepSeconds(jam.bpm));
   const plan = {
+    ...planSlices(effectTailSeconds),
     timeline,
-    preRollFrameCount,
-    sliceFrameCount: CONTEXT_FRAME_COUNT - preRollFrameCount,
     settings: getMixSettings(jam, { audibleTracks: tracks }),
   };
 
@@ -77,7 +86,7 @@ export async function planExport({ jam, sectionIds, barCount, isSeamless, sounds
     return {
       ...plan,
       firstStep: -historyStepCount,
-      firstFrame: -preRollFrameCount,
+      firstFrame: -plan.preRollFrameCount,
       totalFrameCount: timeline.frameCount,
       // A loop that ends on a half bar still needs a whole number of sweeps.
       sweepStepCount: stepCount / Math.ceil(stepCount / SWEEP_STEP_COUNT),

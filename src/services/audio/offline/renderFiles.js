@@ -5,9 +5,6 @@ import { createVoicePlanner } from './createVoicePlanner';
 import { planExport } from './planExport';
 import { renderEffects } from './renderEffects';
 
-/** Bounds the memory of an export, whatever its length. */
-const MAX_PENDING_SLICE_COUNT = 3;
-
 async function loadTrackSounds(sampleCache, jam, tracks) {
   const loadEntry = async (track) => [
     track,
@@ -86,7 +83,7 @@ async function renderFile(renderer, plan, sounds, onSlice) {
     const lanes = await startDryLanes(startFrame, range.endFrame);
     pendingSlices.push(deferRejection(renderSlice(previousLanes, lanes, range)));
     previousLanes = lanes;
-    if (pendingSlices.length === MAX_PENDING_SLICE_COUNT) {
+    if (pendingSlices.length === plan.maxPendingSliceCount) {
       await deliverSlice();
     }
   }
