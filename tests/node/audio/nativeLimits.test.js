@@ -2,11 +2,7 @@ import { SAMPLE_BANKS } from '../../../assets/sounds/sampleBanks';
 import { EFFECT_TYPES } from '../../../src/constants/music';
 import { setBpm, setEffectAmount, updateTrack } from '../../../src/music/jam';
 import { createRange } from '../../../src/utils/math';
-import {
-  getNearestSample,
-  getPlayablePitches,
-  PITCHED_TRACKS,
-} from '../sounds/support/shippedSounds';
+import { getNearestSample, getPlayablePitches, PITCHED_TRACKS } from '../../support/shippedSounds';
 import { createBandJam, createFullGridJam, setAllEffects } from './support/audioJams';
 import { checkTopology, createNativeModel, getProcessedNodes } from './support/createNativeModel';
 import { createModelEngine, startModelPlayback } from './support/startModelPlayback';
@@ -116,6 +112,22 @@ describe('live playback', () => {
     await jest.advanceTimersByTimeAsync(100);
 
     expect(context.graphEventCount).toBe(graphEventCount);
+  });
+
+  test('a late sustained note starts in the future, in phase with its loop', async () => {
+    const { engine, context, playbackStore } = await startModelPlayback(SUSTAINED_JAM);
+    playbackStore.getState().stop();
+    await jest.advanceTimersByTimeAsync(100);
+    const { soundIndex } = SUSTAINED_JAM.tracks.melody;
+    const pitches = [SAMPLE_BANKS.melody[soundIndex].samples[0].rootPitch];
+    const note = { track: 'melody', soundIndex, row: 0, pitches, velocity: 100 };
+
+    engine.playSample({ ...note, startTime: 0, endTime: 10 });
+    await jest.advanceTimersByTimeAsync(0);
+
+    const [firstPass, loop] = context.sources.slice(-2).map(({ state }) => state);
+    expect(firstPass.startTime).toBeGreaterThan(context.currentTime + 0.001);
+    expect(loop.startTime - firstPass.startTime).toBeCloseTo(loop.offset, 5);
   });
 
   test('ten minutes of playback leak no voice or buffer', async () => {

@@ -12,7 +12,7 @@ import {
   getSounds,
   isSustaining,
   PITCHED_TRACKS,
-} from './support/shippedSounds';
+} from '../../support/shippedSounds';
 
 const ASSET_DIRECTORY = path.resolve(__dirname, '../../../assets/sounds');
 const MAX_TOTAL_BYTE_COUNT = 15e6;

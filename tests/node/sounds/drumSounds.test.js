@@ -7,8 +7,8 @@ import {
   getPowerSpectrum,
   getSpread,
   getTimbre,
-} from './support/analysis';
-import { getSounds, playSample } from './support/shippedSounds';
+} from '../../support/soundAnalysis';
+import { getSounds, playSample } from '../../support/shippedSounds';
 
 const KICK_ROW = 0;
 const MAX_LOUDNESS_SPREAD_DECIBELS = 2;

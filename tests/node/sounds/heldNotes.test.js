@@ -7,8 +7,8 @@ import { getStepSeconds } from '../../../src/music/timing';
 import { createAudioEngine } from '../../../src/services/audio/createAudioEngine';
 import { createRange } from '../../../src/utils/math';
 import { createTestJam } from '../../support/jams';
-import { getDecibels, getSpread, measureClick, sliceSeconds } from './support/analysis';
-import { decodeAsset, getSounds, isSustaining, PITCHED_TRACKS } from './support/shippedSounds';
+import { getDecibels, getSpread, measureClick, sliceSeconds } from '../../support/soundAnalysis';
+import { decodeAsset, getSounds, isSustaining, PITCHED_TRACKS } from '../../support/shippedSounds';
 
 const LONGEST_NOTE_STEP_COUNT = 64;
 const LEVEL_WINDOW_SECONDS = 0.5;

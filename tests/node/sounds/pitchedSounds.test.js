@@ -8,14 +8,14 @@ import {
   getTimbre,
   measureTuningError,
   sliceSeconds,
-} from './support/analysis';
+} from '../../support/soundAnalysis';
 import {
   getNearestSample,
   getPlayablePitches,
   getSounds,
   PITCHED_TRACKS,
   playNote,
-} from './support/shippedSounds';
+} from '../../support/shippedSounds';
 
 /** Long enough for one pass through any loop. */
 const HELD_NOTE_SECONDS = 2.5;

@@ -3,8 +3,8 @@ import { getFrameCount, getPeak, SAMPLE_RATE } from '../../../scripts/sounds/blo
 import { KITS, RECIPES } from '../../../scripts/sounds/catalog';
 import { renderPadSample, renderPitchedSample } from '../../../scripts/sounds/renderSample';
 import { TRACKS } from '../../../src/constants/music';
-import { measureClick } from './support/analysis';
-import { decodeSample, getSounds } from './support/shippedSounds';
+import { measureClick } from '../../support/soundAnalysis';
+import { decodeSample, getSounds } from '../../support/shippedSounds';
 
 const PCM_STEP = 1 / 32768;
 const MAX_PEAK = 10 ** (-1 / 20);

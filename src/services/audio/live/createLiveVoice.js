@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from '../audioFormat';
+import { alignToQuantum, SAMPLE_RATE } from '../audioFormat';
 import { scheduleFades, scheduleStop, startSegment } from '../voices/scheduleVoice';
 import { getSoundingSegments, getStopFrame } from '../voices/voice';
 
@@ -9,6 +9,23 @@ const SOURCE_COMMAND_COUNT = 10;
 /** A fade that has begun stays as it is. Any other begins no earlier than `changeFrame`. */
 function resolveFadeFrame(scheduledFrame, requestedFrame, changeFrame) {
   return scheduledFrame < changeFrame ? scheduledFrame : Math.max(requestedFrame, changeFrame);
+}
+
+/**
+ * Returns `voice` with its segments starting no earlier than `changeFrame`, if it loops. A source
+ * that starts late would be out of phase with the looping source that takes over, and click.
+ */
+function delayLateSegments(voice, changeFrame) {
+  if (voice.startFrame >= changeFrame || !voice.segments.some((segment) => segment.loop)) {
+    return { ...voice };
+  }
+  const delayFrameCount = alignToQuantum(changeFrame - voice.startFrame);
+  const segments = voice.segments.map((segment) => ({
+    ...segment,
+    startFrame: segment.startFrame + delayFrameCount,
+    endFrame: segment.endFrame + delayFrameCount,
+  }));
+  return { ...voice, segments };
 }
 
 /**
@@ -24,7 +41,7 @@ export function createLiveVoice(nodes, voice, { destination, reserveCommands }) 
 
   function resolveVoice(changeFrame) {
     return {
-      ...voice,
+      ...scheduledVoice,
       releaseFrame: resolveFadeFrame(scheduledVoice.releaseFrame, voice.releaseFrame, changeFrame),
       cutFrame: resolveFadeFrame(scheduledVoice.cutFrame, voice.cutFrame, changeFrame),
     };
@@ -70,7 +87,7 @@ export function createLiveVoice(nodes, voice, { destination, reserveCommands }) 
 
     updateNodes(currentFrame, changeFrame) {
       if (!envelope) {
-        return applyVoice({ ...voice }, currentFrame);
+        return applyVoice(delayLateSegments(voice, changeFrame), currentFrame);
       }
       const nextVoice = resolveVoice(changeFrame);
       const isUnchanged =

@@ -93,7 +93,7 @@ export function createSource(context, options) {
         !state.loop || (offset >= state.loopStart - 1 / SAMPLE_RATE && offset <= state.loopEnd),
         'A looping source has its loop points set after its buffer, and starts between them'
       );
-      Object.assign(state, { startTime: time, creationTime: context.currentTime });
+      Object.assign(state, { startTime: time, offset, creationTime: context.currentTime });
     },
     stop(time) {
       context.addCommands(1);

@@ -5,9 +5,9 @@ import {
   getDecibels,
   getPowerSpectrum,
   sliceSeconds,
-} from '../../sounds/support/analysis';
+} from '../../../support/soundAnalysis';
 
-export { getFrequency, measureClick } from '../../sounds/support/analysis';
+export { getFrequency, measureClick } from '../../../support/soundAnalysis';
 export { getPeak, getRms, sliceSeconds };
 
 /** A sustained test sine measures far below this, and a step of 1% of its level measures above. */

@@ -1,7 +1,7 @@
 import * as webAudioApi from 'node-web-audio-api';
 import { SAMPLE_BANKS } from '../../../../assets/sounds/sampleBanks';
 import { createAudioEngine } from '../../../../src/services/audio/createAudioEngine';
-import { decodeAsset } from '../../sounds/support/shippedSounds';
+import { decodeAsset } from '../../../support/shippedSounds';
 import { synthesizeAsset, TEST_BANKS } from './testSounds';
 
 /** An audio session that records its state. `interrupt()` simulates a phone call. */

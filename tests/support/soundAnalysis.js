@@ -1,11 +1,6 @@
 import FFT from 'fft.js';
-import {
-  getFrameCount,
-  getPeak,
-  getRms,
-  SAMPLE_RATE,
-} from '../../../../scripts/sounds/blocks/signals';
-import { createRange } from '../../../../src/utils/math';
+import { getFrameCount, getPeak, getRms, SAMPLE_RATE } from '../../scripts/sounds/blocks/signals';
+import { createRange } from '../../src/utils/math';
 
 const FFT_LENGTH = 65536;
 const BIN_HZ = SAMPLE_RATE / FFT_LENGTH;

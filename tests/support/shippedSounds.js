@@ -1,17 +1,17 @@
 import { readFileSync } from 'node:fs';
 import { OfflineAudioContext } from 'node-web-audio-api';
-import { SAMPLE_BANKS } from '../../../../assets/sounds/sampleBanks';
-import { getFrameCount, SAMPLE_RATE } from '../../../../scripts/sounds/blocks/signals';
+import { SAMPLE_BANKS } from '../../assets/sounds/sampleBanks';
+import { getFrameCount, SAMPLE_RATE } from '../../scripts/sounds/blocks/signals';
 import {
   DEGREE_COUNT,
   INTERVAL_MODES,
   ROW_COUNTS,
   SCALES,
   SEMITONES_PER_OCTAVE,
-} from '../../../../src/constants/music';
-import { getSoundNames } from '../../../../src/constants/sounds';
-import { getNotePitches } from '../../../../src/music/noteEvents';
-import { createRange } from '../../../../src/utils/math';
+} from '../../src/constants/music';
+import { getSoundNames } from '../../src/constants/sounds';
+import { getNotePitches } from '../../src/music/noteEvents';
+import { createRange } from '../../src/utils/math';
 
 export const PITCHED_TRACKS = ['melody', 'chords', 'bass'];
 
