@@ -62,10 +62,11 @@ export const CREDITS = [
   createCredit('Action Sheet', ['react-native-actionsheet'], ['Copyright (c) 2016 beefe']),
   createCredit('Audio API', ['react-native-audio-api'], ['Software Mansion']),
   createCredit(
-    'Gesture Handler and Reanimated',
-    ['react-native-gesture-handler', 'react-native-reanimated'],
+    'Gesture Handler',
+    ['react-native-gesture-handler'],
     ['Copyright (c) 2016 Software Mansion']
   ),
+  createCredit('Reanimated', ['react-native-reanimated'], ['Copyright (c) 2016 Software Mansion']),
   createCredit(
     'Safe Area Context',
     ['react-native-safe-area-context'],
