@@ -12,7 +12,7 @@ export function getChordPitchClasses(jam, chordVariant) {
 }
 
 /** Returns the ascending pitches of the inversion whose lowest tone is nearest the row's pitch. */
-export function getChordPitches(jam, { row, chordVariant }) {
+export function getChordPitches(jam, { row, chordVariant = row }) {
   const rowPitch = getMidiPitch(jam, 'chords', row);
   const pitchClasses = getChordPitchClasses(jam, chordVariant);
   const [nearestOffset] = pitchClasses
