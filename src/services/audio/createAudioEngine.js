@@ -10,8 +10,16 @@ import { renderFiles } from './offline/renderFiles';
  *
  * `audioApi` holds the Web Audio constructors, `decodeAsset(asset)` resolves to an AudioBuffer at
  * SAMPLE_RATE, and `audioSession` is { activate(), deactivate(), subscribeToInterruptions() }.
+ * `copiesBuffers` says that `audioApi` copies a buffer for each source, as the native engine does.
  */
-export function createAudioEngine({ audioApi, audioSession, decodeAsset, sampleBanks }) {
+export function createAudioEngine({
+  audioApi,
+  audioSession,
+  copiesBuffers = false,
+  decodeAsset,
+  sampleBanks,
+}) {
+  const backend = { audioApi, copiesBuffers };
   const sampleCache = createSampleCache({ sampleBanks, decodeAsset });
   const { setMixSettings, ...liveOutput } = createLiveOutput({
     audioApi,
@@ -42,12 +50,12 @@ export function createAudioEngine({ audioApi, audioSession, decodeAsset, sampleB
 
     renderMix(barCount, options) {
       const files = [{ track: null, tracks: getAudibleTracks(options.jam) }];
-      return renderFiles({ audioApi, sampleCache }, { ...options, barCount, files });
+      return renderFiles({ backend, sampleCache }, { ...options, barCount, files });
     },
 
     renderStems(barCount, options) {
       const files = TRACKS.map((track) => ({ track, tracks: [track] }));
-      return renderFiles({ audioApi, sampleCache }, { ...options, barCount, files });
+      return renderFiles({ backend, sampleCache }, { ...options, barCount, files });
     },
   };
 }

@@ -9,6 +9,7 @@ export function createDeviceAudioEngine() {
   return createAudioEngine({
     audioApi,
     audioSession: createAudioSession(audioApi.AudioManager),
+    copiesBuffers: true,
     decodeAsset: (asset) => audioApi.decodeAudioData(asset, SAMPLE_RATE),
     sampleBanks: SAMPLE_BANKS,
   });

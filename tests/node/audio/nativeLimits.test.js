@@ -177,6 +177,22 @@ describe('exports', () => {
     expect([...model.brokenRules]).toEqual([]);
   });
 
+  test('a finished context holds no copy of a voice or a lane', async () => {
+    const model = await renderOnModel(createBandJam(), 8);
+
+    expect(model.retainedBufferCount).toBe(0);
+  });
+
+  test('a render completes when its suspend() reaches the render thread too late', async () => {
+    const { model, engine } = createModelEngine();
+    const onSlice = jest.fn();
+    model.isSuspendLate = true;
+
+    await engine.renderMix(1, { jam: createBandJam(), sectionIds: [0], onSlice });
+
+    expect(onSlice).toHaveBeenCalledTimes(1);
+  });
+
   test('contexts render in parallel, at most four at once', async () => {
     const model = await renderOnModel(createBandJam(), 32);
 

@@ -1,8 +1,9 @@
-import { alignToQuantum, RENDER_QUANTUM_FRAME_COUNT, SAMPLE_RATE } from '../audioFormat';
+import { alignToQuantum, RENDER_QUANTUM_FRAME_COUNT } from '../audioFormat';
 import { createNodeFactory } from '../graph/createNodeFactory';
 import { scheduleEnvelope, scheduleStop, startSegment } from '../voices/scheduleVoice';
 import { getSegmentPosition } from '../voices/segments';
 import { getSoundingSegments, getStopFrame } from '../voices/voice';
+import { createOfflineContext } from './offlineContext';
 
 /**
  * The limits of one context. The native engine hangs at 1,024 graph events, of which a source takes
@@ -79,9 +80,9 @@ function groupByEnvelope(voices) {
 
 /**
  * Returns `renderDry(voices, startFrame, endFrame)`, which resolves to the mono sum of one lane's
- * voices as a list of parts, { startFrame, buffer }. A silent range has no part.
+ * voices as a list of parts, { startFrame, endFrame, buffer }. A silent range has no part.
  */
-export function createDryRenderer(audioApi, renderQueue) {
+export function createDryRenderer(backend, renderQueue) {
   const trimmedBuffers = new Map();
 
   /**
@@ -98,32 +99,34 @@ export function createDryRenderer(audioApi, renderQueue) {
     return buffersByFrameCount[frameCount];
   }
 
+  /** Returns the sources that play `voice` into `envelope`. */
   function scheduleVoice(nodes, voice, envelope, { startFrame, endFrame }) {
     scheduleEnvelope(envelope, voice, startFrame);
-    for (const segment of getSoundingSegments(voice, startFrame, endFrame)) {
+    return getSoundingSegments(voice, startFrame, endFrame).map((segment) => {
       const frameCount = getUsedFrameCount(voice, segment, endFrame);
       const buffer = getTrimmedBuffer(nodes, segment.buffer, frameCount);
       const source = startSegment(nodes, { ...segment, buffer }, envelope, startFrame);
       scheduleStop(source, segment, voice, startFrame);
-    }
+      return source;
+    });
   }
 
-  function buildContext({ voices, startFrame, endFrame }) {
-    const context = new audioApi.OfflineAudioContext(1, endFrame - startFrame, SAMPLE_RATE);
-    const nodes = createNodeFactory(audioApi, context);
-    for (const group of groupByEnvelope(voices)) {
+  function startRender({ voices, startFrame, endFrame }) {
+    const { context, render } = createOfflineContext(backend, 1, endFrame - startFrame);
+    const nodes = createNodeFactory(backend.audioApi, context);
+    const sources = groupByEnvelope(voices).flatMap((group) => {
       const envelope = nodes.createGain(0);
       envelope.connect(context.destination);
-      for (const voice of group) {
-        scheduleVoice(nodes, voice, envelope, { startFrame, endFrame });
-      }
-    }
-    return { context };
+      return group.flatMap((voice) =>
+        scheduleVoice(nodes, voice, envelope, { startFrame, endFrame })
+      );
+    });
+    return { context, result: render(sources) };
   }
 
   async function renderBatch(batch) {
-    const buffer = await renderQueue.render(() => buildContext(batch));
-    return { startFrame: batch.startFrame, buffer };
+    const buffer = await renderQueue.render(() => startRender(batch));
+    return { startFrame: batch.startFrame, endFrame: batch.endFrame, buffer };
   }
 
   return function renderDry(voices, startFrame, endFrame) {

@@ -11,12 +11,10 @@ export function yieldToEventLoop() {
  * Once `signal` aborts or the queue is closed, renders that have not begun reject.
  */
 export function createRenderQueue(signal) {
-  // A native context and its graph must stay referenced until their thread finishes.
-  const activeRenders = new Set();
+  // Maps the completion of each render to its context and graph, which must outlive their thread.
+  const activeRenders = new Map();
   let lastAdmission = Promise.resolve();
   let isClosed = false;
-
-  const waitForAnyRender = () => Promise.race([...activeRenders].map(({ ending }) => ending));
 
   function throwIfStopped() {
     if (isClosed || signal?.aborted) {
@@ -24,29 +22,24 @@ export function createRenderQueue(signal) {
     }
   }
 
-  async function admitRender(buildContext) {
+  async function admitRender(startRender) {
     if (activeRenders.size >= MAX_ACTIVE_RENDER_COUNT) {
-      await waitForAnyRender();
+      await Promise.race([...activeRenders.keys()]);
     }
     await yieldToEventLoop();
     throwIfStopped();
-    const render = buildContext();
-    render.result = render.context.startRendering();
-    render.ending = Promise.allSettled([render.result]).then(() => activeRenders.delete(render));
-    activeRenders.add(render);
-    // Returning the context too would keep it alive, through lastAdmission, after it has finished.
-    return { result: render.result };
+    const { result, ...retained } = startRender();
+    const completion = Promise.allSettled([result]).then(() => activeRenders.delete(completion));
+    activeRenders.set(completion, retained);
+    return { result };
   }
 
   return {
     throwIfStopped,
 
-    /**
-     * `buildContext()` returns { context } and anything else to retain. Resolves to the
-     * AudioBuffer.
-     */
-    async render(buildContext) {
-      const admission = lastAdmission.then(() => admitRender(buildContext));
+    /** `startRender()` returns the objects to retain and `result`, which this resolves to. */
+    async render(startRender) {
+      const admission = lastAdmission.then(() => admitRender(startRender));
       lastAdmission = Promise.allSettled([admission]);
       return (await admission).result;
     },
@@ -55,7 +48,7 @@ export function createRenderQueue(signal) {
     async close() {
       isClosed = true;
       await lastAdmission;
-      await Promise.all([...activeRenders].map(({ ending }) => ending));
+      await Promise.all([...activeRenders.keys()]);
     },
   };
 }

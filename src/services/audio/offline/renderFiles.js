@@ -98,7 +98,7 @@ async function renderFile(renderer, plan, sounds, onSlice) {
  * voices for a slice and its pre-roll: each lane's voices first, and then their sums through the
  * effects.
  */
-export async function renderFiles({ audioApi, sampleCache }, options) {
+export async function renderFiles({ backend, sampleCache }, options) {
   const { jam, files, signal, onSlice } = options;
   const sounds = await loadTrackSounds(
     sampleCache,
@@ -108,7 +108,7 @@ export async function renderFiles({ audioApi, sampleCache }, options) {
   const plan = await planExport({ ...options, sounds });
   const { totalFrameCount } = plan;
   const renderQueue = createRenderQueue(signal);
-  const renderer = { audioApi, renderQueue, renderDry: createDryRenderer(audioApi, renderQueue) };
+  const renderer = { backend, renderQueue, renderDry: createDryRenderer(backend, renderQueue) };
   try {
     for (const { track, tracks } of files) {
       const fileSounds = Object.fromEntries(tracks.map((name) => [name, sounds[name]]));

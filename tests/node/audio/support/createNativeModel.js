@@ -120,16 +120,36 @@ export function createNativeModel() {
     liveContext: null,
     renderCount: 0,
     maxRenderCount: 0,
+    retainedBufferCount: 0,
+    isSuspendLate: false,
   };
 
   function createOfflineContext(channelCount, length) {
     const context = createContext(model.brokenRules);
+    const waitForThread = () => new Promise((resolve) => setTimeout(resolve, 10));
+    let suspension = null;
+    context.suspend = (time) =>
+      new Promise((resolve) => {
+        context.checkRule(time * SAMPLE_RATE < length, 'A context suspends before its end');
+        suspension = model.isSuspendLate ? null : { resolve };
+      });
     context.startRendering = async () => {
       checkTopology(context);
       model.renderCount += 1;
       model.maxRenderCount = Math.max(model.maxRenderCount, model.renderCount);
-      await new Promise((resolve) => setTimeout(resolve, 20));
+      await waitForThread();
+      if (suspension) {
+        // No source is heard after the suspension, so each counts as finished.
+        context.sources.forEach((source) => source.stop(0));
+        context.currentTime = length / SAMPLE_RATE;
+        await new Promise((resolve) => {
+          context.resume = async () => resolve();
+          suspension.resolve();
+        });
+      }
+      await waitForThread();
       model.renderCount -= 1;
+      model.retainedBufferCount += context.sources.filter(({ state }) => state.buffer).length;
       return createSilentBuffer(channelCount, length);
     };
     return context;

@@ -28,6 +28,7 @@ export function createModelEngine() {
   const engine = createTestEngine({
     audioApi: model.audioApi,
     audioSession,
+    copiesBuffers: true,
     decodeAsset: decodeSilentAsset,
     sampleBanks: SAMPLE_BANKS,
   });
