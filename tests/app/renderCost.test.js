@@ -31,11 +31,14 @@ async function renderPlaying(jam, size) {
   return app;
 }
 
-test('a blank Grid mounts under 300 views', async () => {
-  await renderApp();
+test.each(Object.keys(WINDOW_SIZES))(
+  'a blank Grid mounts under 300 views on a %s',
+  async (sizeName) => {
+    await renderApp({ size: WINDOW_SIZES[sizeName] });
 
-  expect(countNativeViews()).toBeLessThan(300);
-});
+    expect(countNativeViews()).toBeLessThan(300);
+  }
+);
 
 test.each(['phone', 'tablet'])(
   'a full section that scrolls mounts under 1,000 views on a %s',

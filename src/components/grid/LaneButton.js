@@ -15,18 +15,22 @@ export default function LaneButton({
 }) {
   return (
     <HoldableButton pressedScale={0.85} style={[styles.button, style]} {...buttonProps}>
-      <View style={[styles.disc, activeColor && { backgroundColor: activeColor }]}>
-        <Icon size={iconSize} color={activeColor ? palette.textOnBright : color} />
-        <HelpLabel color={color} style={styles.helpLabel}>
-          {helpText}
-        </HelpLabel>
-      </View>
+      {activeColor && <View style={[styles.disc, { backgroundColor: activeColor }]} />}
+      <Icon
+        size={iconSize}
+        color={activeColor ? palette.textOnBright : color}
+        style={styles.icon}
+      />
+      <HelpLabel color={color} style={styles.helpLabel}>
+        {helpText}
+      </HelpLabel>
     </HoldableButton>
   );
 }
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },
-  disc: { width: 28, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
-  helpLabel: { top: 26, width: 60, maxWidth: 60 },
+  disc: { position: 'absolute', width: 26, height: 26, borderRadius: 13 },
+  icon: { zIndex: 1 },
+  helpLabel: { top: '50%', left: 0, right: 0, marginTop: 8 },
 });

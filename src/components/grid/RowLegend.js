@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useShallow } from 'zustand/react/shallow';
 import { useEditor } from '../../contexts/stores';
@@ -23,6 +23,7 @@ function RowLegend({ lane, column }) {
   const rowNames = useEditor(
     useShallow(({ jam }) => rows.map((row) => getRowName(jam, track, row)))
   );
+  const { left } = column;
   const width = column.width - GAP_WIDTH;
   const { getTop, cellHeight, cornerRadius } = createCellGeometry(lane, firstRow, 0, width);
   const getColor = (row) => getNoteColor(jamKey, { track, row }, { contrastBoost: true });
@@ -34,8 +35,8 @@ function RowLegend({ lane, column }) {
   }
 
   return (
-    <View aria-hidden style={[styles.legend, { left: column.left, top: lane.top }]}>
-      <Svg width={width} height={lane.height}>
+    <>
+      <Svg width={width} height={lane.height} style={[styles.legend, { left, top: lane.top }]}>
         {[...keyPaths].map(([color, path]) => (
           <Path key={color} d={path} fill={color} fillOpacity={KEY_OPACITY} />
         ))}
@@ -44,12 +45,15 @@ function RowLegend({ lane, column }) {
         <HelpLabel
           key={row}
           color={getColor(row)}
-          style={[styles.name, { top: getTop(row), width, lineHeight: cellHeight }]}
+          style={[
+            styles.name,
+            { left, top: lane.top + getTop(row), width, lineHeight: cellHeight },
+          ]}
         >
           {rowNames[index]}
         </HelpLabel>
       ))}
-    </View>
+    </>
   );
 }
 
