@@ -55,7 +55,7 @@ test('a denied Bluetooth permission is explained and USB still works', async ({ 
 
   await app.tapControl('Scan for Bluetooth');
 
-  await expect(page.getByText('Bluetooth isn’t allowed')).toBeVisible();
+  await expect(page.getByText("Bluetooth isn't allowed")).toBeVisible();
   await expect(app.getControl('Studio Synth', 'switch')).toBeChecked();
 });
 

@@ -25,7 +25,7 @@ captureAtEverySize('MIDI Setup', async ({ app, page, saveScreenshot }) => {
   await callMidiPort(page, 'setBluetooth', { state: 'ready', isConnectionFailing: true });
   await app.tapControl('Scan for Bluetooth');
   await app.tapControl('Connect Wireless Drums');
-  await page.getByText('Couldn’t connect').waitFor();
+  await page.getByText("Couldn't connect").waitFor();
   await saveScreenshot('midi-bluetooth-scan');
 
   await callMidiPort(page, 'setBluetooth', { isConnectionFailing: false });

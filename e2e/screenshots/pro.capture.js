@@ -98,7 +98,7 @@ captureAtEverySize('the notices of an export', async ({ app, page, saveScreensho
   await app.tapControl('New export');
   await callService(page, 'fileStore', 'setWriteLimit', 100);
   await app.tapControl('Export mix');
-  await expect(page.getByText('The file couldn’t be saved')).toBeVisible();
+  await expect(page.getByText("The file couldn't be saved")).toBeVisible();
   await saveScreenshot('export-failed');
 });
 

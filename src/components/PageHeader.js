@@ -6,7 +6,7 @@ import AppText from './AppText';
 export default function PageHeader({ title, subtitle }) {
   return (
     <View style={styles.header}>
-      <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+      <AppText variant="title" role="heading" maxFontSizeMultiplier={1.25}>
         {title}
       </AppText>
       {subtitle ? <AppText color={palette.textSecondary}>{subtitle}</AppText> : null}

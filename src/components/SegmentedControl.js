@@ -3,8 +3,15 @@ import { palette, radii, space, TOUCH_TARGET_SIZE } from '../constants/tokens';
 import AppText from './AppText';
 import PressableScale from './PressableScale';
 
-/** Picks one of `options`, each { value, label }. Segments wrap when large text needs the room. */
-export default function SegmentedControl({ label, options, value, onChange, disabled = false }) {
+/** Picks one of `options`, each { value, label, icon, iconColor }. Segments wrap if they need to. */
+export default function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+  minSegmentWidth = TOUCH_TARGET_SIZE,
+  disabled = false,
+}) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -17,8 +24,15 @@ export default function SegmentedControl({ label, options, value, onChange, disa
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              { minWidth: minSegmentWidth },
+              isSelected && styles.selectedSegment,
+            ]}
           >
+            {option.icon && (
+              <option.icon size={18} color={isSelected ? palette.text : option.iconColor} />
+            )}
             <AppText
               variant="label"
               color={isSelected ? palette.text : palette.textSecondary}
@@ -43,11 +57,12 @@ const styles = StyleSheet.create({
   },
   segment: {
     flexGrow: 1,
-    minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: space.sm,
     borderRadius: radii.control,
   },
   selectedSegment: { backgroundColor: palette.primary },

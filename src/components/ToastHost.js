@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { palette, space } from '../constants/tokens';
+import { palette, space, TOUCH_TARGET_SIZE } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
 import OptionRow from './OptionRow';
 
@@ -41,10 +41,10 @@ function ToastCard({ type, text1: title, text2: message, isVisible }) {
 const renderToast = (props) => <ToastCard {...props} />;
 const TOAST_CONFIG = { error: renderToast, info: renderToast, success: renderToast };
 
-/** Draws the notices of showToast below the status bar. */
+/** Draws the notices of showToast below the top row of buttons, which stays usable. */
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + space.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOUCH_TARGET_SIZE + space.md} />;
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { palette } from '../constants/tokens';
+import { palette, space } from '../constants/tokens';
 import { useServices } from '../contexts/ServicesContext';
 import { useIncomingLinks } from '../hooks/useIncomingLinks';
 import AboutScreen from './AboutScreen';
@@ -28,7 +28,12 @@ const NAVIGATION_THEME = {
   colors: { ...DarkTheme.colors, background: palette.background },
 };
 
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// The back swipe starts in the screen's padding only, so that it takes no slider's thumb.
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  gestureResponseDistance: space.screen,
+  cardStyle: { flex: 1 },
+};
 const REDUCED_MOTION_OPTIONS = { ...SCREEN_OPTIONS, animation: 'none' };
 
 /** The routes. Inside a host app the first route is the Plugin view. */

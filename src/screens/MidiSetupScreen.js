@@ -11,7 +11,7 @@ import DeviceList from '../components/midi/DeviceList';
 import LaneChannels from '../components/midi/LaneChannels';
 import PageScreen from '../components/PageScreen';
 import PillButton from '../components/PillButton';
-import PreferenceSwitch from '../components/settings/PreferenceSwitch';
+import PreferenceSwitch from '../components/PreferenceSwitch';
 import ChannelPickerSheet from '../components/sheets/ChannelPickerSheet';
 import { MAX_CONTENT_WIDTH, palette, space } from '../constants/tokens';
 import { useMidi } from '../contexts/stores';
@@ -64,7 +64,7 @@ export default function MidiSetupScreen() {
             icon={VolumeX}
             iconColor={palette.primaryLight}
             title="MIDI only"
-            description="Silence Tonetile’s own sounds while a device plays"
+            description="Silence Tonetile's own sounds while a device plays"
           />
           <GroupHeading>Clock</GroupHeading>
           <ClockSwitches />

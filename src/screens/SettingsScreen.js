@@ -10,7 +10,7 @@ import HapticsCard from '../components/settings/HapticsCard';
 import KeyCard from '../components/settings/KeyCard';
 import LinkRow from '../components/settings/LinkRow';
 import OutputDelayCard from '../components/settings/OutputDelayCard';
-import PreferenceSwitch from '../components/settings/PreferenceSwitch';
+import PreferenceSwitch from '../components/PreferenceSwitch';
 import SettingsGroup from '../components/settings/SettingsGroup';
 import { palette, trackColors } from '../constants/tokens';
 import { useEditor } from '../contexts/stores';

@@ -1,8 +1,15 @@
 import Toast from 'react-native-toast-message';
 
-const VISIBLE_DURATIONS_MS = { error: 6000, info: 4000, success: 3000 };
+const MIN_DURATION_MS = 3000;
+const READING_MS_PER_CHARACTER = 70;
 
-/** Shows a short notice over the current screen. `type` is 'error', 'info' or 'success'. */
-export function showToast({ type, title, message }) {
-  Toast.show({ type, text1: title, text2: message, visibilityTime: VISIBLE_DURATIONS_MS[type] });
+/** Shows a notice for as long as it takes to read. `type` is 'error', 'info' or 'success'. */
+export function showToast({ type, title, message = '' }) {
+  const readingMs = (title.length + message.length) * READING_MS_PER_CHARACTER;
+  Toast.show({
+    type,
+    text1: title,
+    text2: message,
+    visibilityTime: Math.max(MIN_DURATION_MS, readingMs),
+  });
 }

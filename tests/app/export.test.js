@@ -164,7 +164,7 @@ describe('the result', () => {
 
     await pressControl('Export mix');
 
-    expect(screen.getByText(/^The share sheet didn’t open/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The share sheet didn't open/)).toBeOnTheScreen();
   });
 
   test('of a full disk says what happened and leaves no file', async () => {

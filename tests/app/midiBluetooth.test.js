@@ -35,7 +35,7 @@ test('a failed connection says so and can be tried again', async () => {
   await pressControl('Connect Pocket Keys');
   await advanceTime(FAKE_CONNECTION_DURATION_MS);
 
-  expect(screen.getByText(/Couldn’t connect/)).toBeOnTheScreen();
+  expect(screen.getByText(/Couldn't connect/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Connect Pocket Keys' })).toBeEnabled();
 });
 
@@ -65,7 +65,7 @@ test.each(['Stop scanning', 'Back'])('%s ends the scan', async (buttonName) => {
 });
 
 test.each([
-  ['denied', 'Bluetooth isn’t allowed'],
+  ['denied', "Bluetooth isn't allowed"],
   ['poweredOff', 'Bluetooth is off'],
   ['locationOff', 'Location is off'],
   ['unsupported', 'No Bluetooth MIDI here'],

@@ -54,7 +54,7 @@ test('the price cannot be bought before it has loaded', async () => {
 
 test('an unreachable store can be tried again', async () => {
   const { services } = await tapExport((billing) => billing.setStoreReachable(false));
-  expect(screen.getByText('Can’t reach the store')).toBeOnTheScreen();
+  expect(screen.getByText("Can't reach the store")).toBeOnTheScreen();
   services.billing.setStoreReachable(true);
 
   await pressControl('Try again');
@@ -78,7 +78,7 @@ test('a cancelled purchase leaves the offer as it was', async () => {
   await pressControl(BUY_LABEL);
 
   expect(getButton(BUY_LABEL)).toBeEnabled();
-  expect(screen.queryByText('The purchase didn’t go through')).toBeNull();
+  expect(screen.queryByText("The purchase didn't go through")).toBeNull();
 });
 
 test('a failed purchase shows a toast and stays locked', async () => {
@@ -86,7 +86,7 @@ test('a failed purchase shows a toast and stays locked', async () => {
 
   await pressControl(BUY_LABEL);
 
-  expect(screen.getByText('The purchase didn’t go through')).toBeOnTheScreen();
+  expect(screen.getByText("The purchase didn't go through")).toBeOnTheScreen();
   expect(getButton(BUY_LABEL)).toBeEnabled();
 });
 

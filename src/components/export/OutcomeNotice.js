@@ -6,11 +6,11 @@ import NoticeRow from '../NoticeRow';
 
 const FAILURE_TEXTS = {
   storage: {
-    title: 'The file couldn’t be saved',
+    title: "The file couldn't be saved",
     message: 'This device may be full. No file was kept. Free some space or choose fewer bars.',
   },
   render: {
-    title: 'The export didn’t finish',
+    title: "The export didn't finish",
     message: 'No file was kept, and your jam is safe. Try again.',
   },
   proRequired: { title: 'Exports need Pro', message: 'Unlock Pro or restore your purchase.' },

@@ -11,7 +11,7 @@ import { formatByteCount } from './exportText';
 import ExportWaveforms from './ExportWaveforms';
 import { FORMAT_OPTIONS } from './formatOptions';
 
-const SHARE_FAILURE_MESSAGE = 'The share sheet didn’t open. Your file is safe, so try again.';
+const SHARE_FAILURE_MESSAGE = "The share sheet didn't open. Your file is safe, so try again.";
 
 /** A finished export: its waveforms and its file. */
 export default function ResultCard() {

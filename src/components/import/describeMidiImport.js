@@ -55,6 +55,8 @@ export function describeMidiImport(jam, summary) {
     describeCount(summary.unknownHitCount, 'drum hit', 'with no similar drum.'),
     describeCount(summary.silentBarCount, 'bar', 'of silence.'),
     describeCount(summary.overflowNoteCount, 'note', 'after the end of the longest jam.'),
+    summary.hasSustainPedal && 'The sustain pedal.',
+    summary.hasPitchBends && 'Pitch bends.',
   ];
   return { changed: changed.filter(Boolean), leftOut: leftOut.filter(Boolean) };
 }

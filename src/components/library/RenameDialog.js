@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_NAME_LENGTH } from '../../constants/music';
 import { MAX_CONTENT_WIDTH, palette, radii, space } from '../../constants/tokens';
+import { useServices } from '../../contexts/ServicesContext';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { getNameLength } from '../../services/library/jamNames';
 import AppText from '../AppText';
@@ -25,6 +26,7 @@ function getNameError(nameLength) {
  */
 export default function RenameDialog({ name, onRename, onClose }) {
   const insets = useSafeAreaInsets();
+  const { screenReader } = useServices();
   const [text, setText] = useState(name);
   const nameLength = getNameLength(text);
   const error = getNameError(nameLength);
@@ -35,6 +37,12 @@ export default function RenameDialog({ name, onRename, onClose }) {
     const timer = setTimeout(() => inputRef.current.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  useEffect(() => {
+    if (error) {
+      screenReader.announce(error);
+    }
+  }, [error, screenReader]);
 
   function submitName() {
     if (!error) {
@@ -51,7 +59,7 @@ export default function RenameDialog({ name, onRename, onClose }) {
   const hintColor = error ? palette.error : palette.textSecondary;
   return (
     <KeyboardAvoidingView
-      aria-modal
+      accessibilityViewIsModal
       behavior="padding"
       onAccessibilityEscape={onClose}
       style={styles.overlay}
@@ -76,12 +84,7 @@ export default function RenameDialog({ name, onRename, onClose }) {
                 submitBehavior="submit"
               />
               <View style={styles.hints}>
-                <AppText
-                  variant="caption"
-                  aria-live="polite"
-                  color={hintColor}
-                  style={styles.error}
-                >
+                <AppText variant="caption" color={hintColor} style={styles.error}>
                   {error}
                 </AppText>
                 <AppText variant="caption" color={hintColor}>

@@ -2,7 +2,7 @@ import ClockArrowDown from 'lucide-react-native/icons/clock-arrow-down';
 import ClockArrowUp from 'lucide-react-native/icons/clock-arrow-up';
 import { palette } from '../../constants/tokens';
 import { usePlayback, usePreferences } from '../../contexts/stores';
-import PreferenceSwitch from '../settings/PreferenceSwitch';
+import PreferenceSwitch from '../PreferenceSwitch';
 
 function getFollowDescription({ isReceiving, isFollowing, externalBpm }) {
   if (isFollowing) {

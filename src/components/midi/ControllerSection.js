@@ -5,7 +5,7 @@ import { useMidi, usePreferences } from '../../contexts/stores';
 import { findControllerProfile } from '../../services/midi/controllers/controllerProfiles';
 import AppText from '../AppText';
 import Card from '../Card';
-import PreferenceSwitch from '../settings/PreferenceSwitch';
+import PreferenceSwitch from '../PreferenceSwitch';
 import PadDiagram from './PadDiagram';
 
 const SUPPORTED_MODELS = 'a LinnStrument, or a Launchpad X, Mini MK3 or Pro MK3';

@@ -31,7 +31,7 @@ export default function NearbyDeviceRow({ device, onConnect }) {
       icon={hasFailed ? TriangleAlert : Bluetooth}
       iconColor={hasFailed ? palette.error : palette.midiChannel}
       title={title}
-      description={hasFailed ? 'Couldn’t connect. Move closer and try again.' : 'Tap to connect'}
+      description={hasFailed ? "Couldn't connect. Move closer and try again." : 'Tap to connect'}
       accessory={<ActionIcon size={22} color={palette.live} />}
       onPress={onConnect}
     />

@@ -8,7 +8,7 @@ const NOTICES_BY_STATUS = {
   denied: {
     icon: BluetoothOff,
     iconColor: palette.gold,
-    title: 'Bluetooth isn’t allowed',
+    title: "Bluetooth isn't allowed",
     description:
       'Tonetile needs your permission to find wireless instruments nearby. USB devices still work.',
   },
@@ -29,7 +29,7 @@ const NOTICES_BY_STATUS = {
     icon: BluetoothOff,
     iconColor: palette.textSecondary,
     title: 'No Bluetooth MIDI here',
-    description: 'This phone or tablet can’t connect to wireless instruments. Try a USB cable.',
+    description: "This phone or tablet can't connect to wireless instruments. Try a USB cable.",
   },
   failed: {
     icon: TriangleAlert,

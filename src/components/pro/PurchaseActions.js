@@ -20,12 +20,12 @@ const NOTICES = {
     icon: SearchX,
     color: palette.primaryLight,
     title: 'No purchase to restore',
-    message: 'Check that you’re signed in with the account that bought Pro.',
+    message: "Check that you're signed in with the account that bought Pro.",
   },
   unreachable: {
     icon: WifiOff,
     color: palette.error,
-    title: 'Can’t reach the store',
+    title: "Can't reach the store",
     message: 'Check your connection. Everything else works offline.',
   },
 };

@@ -16,7 +16,7 @@ export default function UnlockedActions() {
         iconColor={palette.gold}
         highlightColor={palette.gold}
         title="You have Pro"
-        description="Thank you. It’s yours to keep, online or off."
+        description="Thank you. It's yours to keep, online or off."
       />
       <PillButton label="Export this jam" onPress={() => navigation.popTo('Export')} />
     </View>

@@ -59,7 +59,7 @@ export default function OutputDelayCard() {
     >
       <View>
         <Stepper label="wireless delay" value={delayMs} onChange={changeDelay} {...range}>
-          <AppText variant="heading" aria-live="polite" style={styles.value}>
+          <AppText variant="heading" style={styles.value}>
             {`${delayMs} ms`}
           </AppText>
         </Stepper>

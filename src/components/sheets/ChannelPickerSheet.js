@@ -59,7 +59,7 @@ export default function ChannelPickerSheet({ track, onClose }) {
           />
         ))}
       </View>
-      <AppText variant="caption" aria-live="polite" color={palette.textSecondary}>
+      <AppText variant="caption" color={palette.textSecondary}>
         {getChannelAdvice(getOtherTracks(selectedChannel))}
       </AppText>
     </BottomSheet>

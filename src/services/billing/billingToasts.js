@@ -1,18 +1,18 @@
 export const BILLING_TOASTS = {
   purchaseFailed: {
     type: 'error',
-    title: 'The purchase didn’t go through',
+    title: "The purchase didn't go through",
     message: 'Nothing has changed. Check your connection and try again.',
   },
   restoreFailed: {
     type: 'error',
-    title: 'Your purchase couldn’t be restored',
+    title: "Your purchase couldn't be restored",
     message: 'Nothing has changed. Check your connection and try again.',
   },
   unverified: {
     type: 'error',
-    title: 'The store couldn’t confirm the purchase',
-    message: 'Tap Restore purchase in a moment. You won’t be charged twice.',
+    title: "The store couldn't confirm the purchase",
+    message: "Tap Restore purchase in a moment. You won't be charged twice.",
   },
   unlocked: {
     type: 'success',
@@ -26,7 +26,7 @@ export const BILLING_TOASTS = {
   },
   saveFailed: {
     type: 'error',
-    title: 'Pro couldn’t be saved for offline use',
+    title: "Pro couldn't be saved for offline use",
     message: 'Free some space on this device. Your purchase is safe.',
   },
 };

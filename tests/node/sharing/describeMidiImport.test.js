@@ -43,3 +43,11 @@ test('a waltz is told that its bars differ from the grid', () => {
 
   expect(changed).toEqual(["The tune is in 3/4 time, so its bars don't line up with the grid's."]);
 });
+
+test('pitch bends are listed as left out', () => {
+  const pitchBend = { type: 'pitchBend', step: 0, channel: 0, value: 4000 };
+
+  const { leftOut } = describeFile(createMidiBytes([TUNE_PART], [pitchBend]));
+
+  expect(leftOut).toEqual(['Pitch bends.']);
+});

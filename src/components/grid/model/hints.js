@@ -4,7 +4,7 @@ export const HINTS = [
   { id: 'play', text: 'Press play to start the loop', anchor: 'play' },
   { id: 'drag', text: 'Drag right for a long note', anchor: 'cells' },
   { id: 'doubleTap', text: 'Double-tap a note to accent it', anchor: 'cells' },
-  { id: 'holdLane', text: 'Hold a lane’s icon for sounds', anchor: 'controls' },
+  { id: 'holdLane', text: "Hold a lane's icon for sounds", anchor: 'controls' },
   { id: 'holdChord', text: 'Hold a chord to change it', anchor: 'chords' },
   { id: 'holdLoop', text: 'Hold the loop button to loop a bank', anchor: 'loop' },
   { id: 'holdSolo', text: 'Hold solo to pick a MIDI channel', anchor: 'solo' },

@@ -1,5 +1,5 @@
-import { usePreferences } from '../../contexts/stores';
-import SwitchRow from '../SwitchRow';
+import { usePreferences } from '../contexts/stores';
+import SwitchRow from './SwitchRow';
 
 /** A SwitchRow for the boolean preference `name`. */
 export default function PreferenceSwitch({ name, ...rowProps }) {
