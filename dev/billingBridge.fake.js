@@ -1,6 +1,6 @@
 import { PRO_PRODUCT_ID } from '../src/services/billing/createBridgedBilling';
 
-export const FAKE_DISPLAY_PRICE = '$4.99';
+const FAKE_DISPLAY_PRICE = '$4.99';
 export const FAKE_STORE_DELAY_MS = 3000;
 
 const OUTCOMES = ['success', 'cancel', 'failure', 'pending', 'delay', 'unverified'];

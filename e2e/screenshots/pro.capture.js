@@ -25,14 +25,14 @@ function pauseExportAt(page, byteCount) {
       fileStore.openWriteStream = openWriteStream;
       const stream = await openWriteStream(path);
       let writtenByteCount = 0;
-      async function write(bytes) {
+      async function writeBytes(bytes) {
         writtenByteCount += bytes.length;
         if (writtenByteCount > pauseByteCount && !globalThis.resumeExport) {
           await new Promise((resolve) => (globalThis.resumeExport = resolve));
         }
         await stream.write(bytes);
       }
-      return { ...stream, write };
+      return { ...stream, write: writeBytes };
     };
   }, byteCount);
 }

@@ -24,7 +24,7 @@ export function getFifthsIndex(pitchClass) {
   return (pitchClass * SEMITONES_PER_FIFTH) % SEMITONES_PER_OCTAVE;
 }
 
-export function getPitchHue(pitchClass) {
+function getPitchHue(pitchClass) {
   return getFifthsIndex(pitchClass) * HUE_DEGREES_PER_FIFTH;
 }
 

@@ -7,7 +7,7 @@ import { getSection } from './sections';
 import { getSegmentEndStep } from './songOrder';
 import { getSwungPosition } from './timing';
 
-export const NORMAL_VELOCITY = 88;
+const NORMAL_VELOCITY = 88;
 export const ACCENT_VELOCITY = 120;
 
 /** Indexes notes by the step at which they sound. A long rhythm note is a roll: one hit a step. */

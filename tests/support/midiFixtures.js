@@ -86,13 +86,13 @@ export function createBandMidiBytes() {
   ];
   const roots = [33, 33, 45, 40, 41, 41, 36, 41, 43, 43, 38, 43, 40, 40, 35, 40];
   const beat = [[36, 42], 42, [38, 42], 42, [36, 51], [36, 42], [38, 42], 46];
-  const repeat = (values, count) => Array.from({ length: count }, () => values).flat();
+  const repeatValues = (values, count) => Array.from({ length: count }, () => values).flat();
   return createMidiBytes(
     [
-      { program: 73, notes: createNoteRun(repeat(tune, 4), 2) },
-      { program: 48, notes: createNoteRun(repeat(chords, 4), 8) },
-      { program: 33, notes: createNoteRun(repeat(roots, 4), 2) },
-      { channel: 10, notes: [...createNoteRun(repeat(beat, 8), 2), { pitch: 71, step: 0 }] },
+      { program: 73, notes: createNoteRun(repeatValues(tune, 4), 2) },
+      { program: 48, notes: createNoteRun(repeatValues(chords, 4), 8) },
+      { program: 33, notes: createNoteRun(repeatValues(roots, 4), 2) },
+      { channel: 10, notes: [...createNoteRun(repeatValues(beat, 8), 2), { pitch: 71, step: 0 }] },
     ],
     [createTempoEvent(104), createTempoEvent(90, 112)]
   );

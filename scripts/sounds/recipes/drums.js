@@ -71,12 +71,12 @@ export function createClap({ lowHz, highHz, hitTimes, seconds }) {
   const lastHitTime = hitTimes.at(-1);
   const getHitLevel = createDecay(1, 0.035);
   const getTailLevel = createDecay(0.4, seconds);
-  const level = (time) => {
+  const getLevel = (time) => {
     const elapsed = time - hitTimes.findLast((hitTime) => hitTime <= time);
     return getHitLevel(elapsed) + (time >= lastHitTime ? getTailLevel(elapsed) : 0);
   };
   return createPad(seconds, (note) => {
-    const noise = renderNoise(note, { lowHz, highHz, level });
+    const noise = renderNoise(note, { lowHz, highHz, level: getLevel });
     const cuppedHands = [{ hz: 1.4 * lowHz, q: 3, level: 1.5 }];
     return applySaturation(applyResonances(noise, cuppedHands), 2);
   });

@@ -92,9 +92,9 @@ export const REESE_BASS = {
   loop: { settleSeconds: 0.1, seconds: 1.5 },
   releaseSeconds: 0.18,
   render(note) {
-    const overtones = (harmonic) => SAWTOOTH(harmonic) - SINE(harmonic);
+    const getOvertoneLevel = (harmonic) => SAWTOOTH(harmonic) - SINE(harmonic);
     const pair = getDetunedPair(note, 16).map((hz) =>
-      renderOscillator(note, { waveform: overtones, hz, hasRandomPhases: true })
+      renderOscillator(note, { waveform: getOvertoneLevel, hz, hasRandomPhases: true })
     );
     const growl = applySteepLowpass(applySaturation(mixSignals(...pair), 2), 2400);
     const sine = renderOscillator(note, { waveform: SINE, level: 0.75 });
@@ -111,8 +111,8 @@ export const WOBBLE_BASS = {
       waveform: (harmonic) => SQUARE(harmonic) + SAWTOOTH(harmonic) / 2,
     });
     const wobble = createLfo(note, { hz: 3.7, depth: 0.8, phase: -0.1 });
-    const cutoff = (time) => 1.5 * note.frequency + 650 * wobble(time) ** 2;
-    const growl = applySaturation(applySteepLowpass(source, cutoff, 4), 2);
+    const getCutoff = (time) => 1.5 * note.frequency + 650 * wobble(time) ** 2;
+    const growl = applySaturation(applySteepLowpass(source, getCutoff, 4), 2);
     return applyLevel(growl, createLfo(note, { hz: 3.7, depth: 0.25, phase: -0.1 }));
   },
 };

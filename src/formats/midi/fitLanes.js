@@ -30,9 +30,9 @@ function fitRhythmLane(parts, isOwnExport) {
 function fitPitchedLane(jam, track, parts, isOwnExport) {
   const merged = mergeParts(track, parts, isOwnExport);
   // The bass lane spans one octave, where a chord would be mud.
-  const keptNotes =
+  const retainedNotes =
     track === 'bass' && !isOwnExport ? selectLowestNotes(merged.notes) : merged.notes;
-  const inKeyNotes = keptNotes.map(({ pitch, step, lengthSteps, accent }) => ({
+  const inKeyNotes = retainedNotes.map(({ pitch, step, lengthSteps, accent }) => ({
     pitch: getInKeyPitch(jam, pitch),
     step,
     lengthSteps,
@@ -47,8 +47,11 @@ function fitPitchedLane(jam, track, parts, isOwnExport) {
     soundIndex: findSoundIndex(track, parts[0]?.program ?? null),
     counts: {
       ...fitted.counts,
-      crowdedNoteCount: merged.counts.crowdedNoteCount + merged.notes.length - keptNotes.length,
-      outOfKeyNoteCount: countItems(keptNotes, ({ pitch }) => getInKeyPitch(jam, pitch) !== pitch),
+      crowdedNoteCount: merged.counts.crowdedNoteCount + merged.notes.length - retainedNotes.length,
+      outOfKeyNoteCount: countItems(
+        retainedNotes,
+        ({ pitch }) => getInKeyPitch(jam, pitch) !== pitch
+      ),
     },
   };
 }

@@ -21,7 +21,7 @@ export function createJamIndex({ fileStore, onChange }) {
   // A failed write of the index is retried without a toast, since no jam is at risk.
   const saveQueue = createSaveQueue({
     async save() {
-      await load();
+      await loadIndex();
       const currentSummaries = summaries;
       if (currentSummaries !== savedSummaries) {
         await document.write(currentSummaries);
@@ -53,7 +53,7 @@ export function createJamIndex({ fileStore, onChange }) {
   }
 
   /** Resolves to true if a stored index with entries was found. */
-  function load() {
+  function loadIndex() {
     loadPromise ??= readStoredSummaries();
     return loadPromise;
   }
@@ -63,7 +63,7 @@ export function createJamIndex({ fileStore, onChange }) {
   }
 
   return {
-    load,
+    load: loadIndex,
     findSummary,
     removeJam,
     scheduleSave,
@@ -75,7 +75,7 @@ export function createJamIndex({ fileStore, onChange }) {
     },
 
     async recordProblem(jamId, problem) {
-      await load();
+      await loadIndex();
       const summary = createProblemSummary(jamId, problem, findSummary(jamId));
       setSummaries(insertSummary(summaries, summary));
     },

@@ -36,7 +36,7 @@ export function createPortConnection({ portId, bridge, clock, getHostTimeMs, onS
 
   const isEnabled = () => status === 'opening' || status === 'open';
 
-  async function open() {
+  async function openConnection() {
     clearTimeout(closeTimer);
     status = 'opening';
     parser = createMidiParser();
@@ -55,7 +55,7 @@ export function createPortConnection({ portId, bridge, clock, getHostTimeMs, onS
     onStatusChange();
   }
 
-  function close() {
+  function closeConnection() {
     if (isEnabled()) {
       releaseNotes();
       closeTimer = setTimeout(() => bridge.closePort(portId), CLOSE_DELAY_MS);
@@ -77,8 +77,8 @@ export function createPortConnection({ portId, bridge, clock, getHostTimeMs, onS
   return {
     getStatus: () => status,
     isEnabled,
-    open,
-    close,
+    open: openConnection,
+    close: closeConnection,
     markDisconnected,
     sendBytes,
     releaseNotes,

@@ -44,7 +44,7 @@ export function createPlaybackSession(
   }
 
   /** Brings the outputs up to date. `queuedSectionId`, if given, plays from the next boundary. */
-  function update(queuedSectionId) {
+  function updateSession(queuedSectionId) {
     const jam = getJam();
     if (!scheduler) {
       timeline.revise(jam, 0, queuedSectionId);
@@ -68,7 +68,7 @@ export function createPlaybackSession(
   }
 
   return {
-    update,
+    update: updateSession,
     getSegments: timeline.getSegments,
     getPosition: () => (timing ? timing.getPosition(getHeardTime()) : clockSource.initialPosition),
     getStepSeconds: () => clockSource.getTempo(getJam()).stepSeconds,
@@ -90,8 +90,8 @@ export function createPlaybackSession(
         onStepScheduled: handleStepScheduled,
       });
       audioEngine.alignSweep(timing.getTime(firstStep), firstStep);
-      passTimer = setInterval(() => update(), PASS_INTERVAL_MS);
-      update();
+      passTimer = setInterval(() => updateSession(), PASS_INTERVAL_MS);
+      updateSession();
     },
 
     stop() {

@@ -43,7 +43,7 @@ export function createTransport(dependencies, { getExternalBpm, onStateChange, o
     }
   }
 
-  function stop() {
+  function stopPlayback() {
     if (!session) {
       return;
     }
@@ -80,14 +80,14 @@ export function createTransport(dependencies, { getExternalBpm, onStateChange, o
     if (hasStarted) {
       session.start();
     } else {
-      stop();
+      stopPlayback();
     }
   }
 
   /** Stops the session, or the previews if there is none. */
   function stopAllSound() {
     if (session) {
-      stop();
+      stopPlayback();
     } else {
       audioEngine.stopAllVoices();
       midiQueue.stopAllNotes();
@@ -95,13 +95,13 @@ export function createTransport(dependencies, { getExternalBpm, onStateChange, o
   }
 
   return {
-    stop,
+    stop: stopPlayback,
     getBpm,
     startAudio: audioOutput.start,
 
     /** Plays the open jam from its selected section, or in time with `follower` if one is given. */
     play(follower) {
-      stop();
+      stopPlayback();
       const { jam, sectionId } = editorStore.getState();
       return startSession(
         follower
@@ -111,7 +111,7 @@ export function createTransport(dependencies, { getExternalBpm, onStateChange, o
     },
 
     startAudition(jam) {
-      stop();
+      stopPlayback();
       auditionJam = { ...jam, loopMode: 'song' };
       return startSession(createInternalSource(auditionJam, 0));
     },

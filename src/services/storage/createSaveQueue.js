@@ -22,7 +22,7 @@ export function createSaveQueue({ save, onFailingChange = () => {} }) {
 
   function startTimer(delayMs) {
     if (timer === null && !isDisposed) {
-      timer = setTimeout(flush, delayMs);
+      timer = setTimeout(flushQueue, delayMs);
     }
   }
 
@@ -61,12 +61,12 @@ export function createSaveQueue({ save, onFailingChange = () => {} }) {
   }
 
   /** Saves every pending value now. Never rejects: a failure is reported and retried. */
-  function flush() {
+  function flushQueue() {
     return runTask(savePendingValues);
   }
 
   return {
-    flush,
+    flush: flushQueue,
     getPendingValue: (key) => pendingValues.get(key),
 
     enqueue(key, value) {

@@ -86,15 +86,15 @@ test.each([40, 120, 133.3, 240])(
   'under ±3 ms of jitter the tempo shown for %d BPM is steady within 0.5',
   async (bpm) => {
     const receiver = await createReceiver();
-    const shownBpms = new Set();
-    receiver.store.subscribe(({ externalBpm }) => shownBpms.add(externalBpm));
+    const displayedBpms = new Set();
+    receiver.store.subscribe(({ externalBpm }) => displayedBpms.add(externalBpm));
 
     await receiver.sendPulses(200 * PULSES_PER_BEAT, bpm, 3);
 
-    shownBpms.delete(null);
-    expect(shownBpms.size).toBeGreaterThan(0);
-    expect(Math.max(...shownBpms) - Math.min(...shownBpms)).toBeLessThanOrEqual(0.5);
-    expect([...shownBpms].filter((shown) => Math.abs(shown - bpm) > 0.5)).toEqual([]);
+    displayedBpms.delete(null);
+    expect(displayedBpms.size).toBeGreaterThan(0);
+    expect(Math.max(...displayedBpms) - Math.min(...displayedBpms)).toBeLessThanOrEqual(0.5);
+    expect([...displayedBpms].filter((shown) => Math.abs(shown - bpm) > 0.5)).toEqual([]);
   }
 );
 

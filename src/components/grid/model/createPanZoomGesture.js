@@ -24,7 +24,7 @@ export function createPanZoomGesture({ viewportStore, boardStore }, layout) {
   const viewport = viewportStore.getState();
   let origin = null;
 
-  function start(positions) {
+  function startGesture(positions) {
     viewport.settleView();
     const fingers = measureFingers(positions);
     const lane = findNearestLane(layout, fingers.y);
@@ -32,7 +32,7 @@ export function createPanZoomGesture({ viewportStore, boardStore }, layout) {
     origin = { ...fingers, lane, firstRow, panStep: viewport.getPanStep() };
   }
 
-  function move(positions) {
+  function moveFingers(positions) {
     const { x, y, distance } = measureFingers(positions);
     const { visibleStepCount } = viewportStore.getState();
     const { zoomStepCounts } = layout;
@@ -40,7 +40,7 @@ export function createPanZoomGesture({ viewportStore, boardStore }, layout) {
     const zoomStepCount = zoomStepCounts[zoomStepCounts.indexOf(visibleStepCount) + direction];
     if (direction !== 0 && zoomStepCount) {
       viewport.setZoom(zoomStepCount);
-      start(positions);
+      startGesture(positions);
       return;
     }
     const { lane } = origin;
@@ -50,5 +50,5 @@ export function createPanZoomGesture({ viewportStore, boardStore }, layout) {
     boardStore.getState().setFirstRow(lane.track, clampFirstRow(lane, firstRow));
   }
 
-  return { start, move, end: viewport.snapToStep };
+  return { start: startGesture, move: moveFingers, end: viewport.snapToStep };
 }

@@ -53,8 +53,8 @@ export function useSectionActions() {
         copySection();
       } else if (actionName === 'paste') {
         const source = copiedSections.get(editorStore);
-        const edit = (currentJam) => pasteSection(currentJam, sectionId, source);
-        editSection(edit, `Pasted into ${sectionLabel}`);
+        const editJam = (currentJam) => pasteSection(currentJam, sectionId, source);
+        editSection(editJam, `Pasted into ${sectionLabel}`);
       } else if (actionName === 'clear') {
         editSection((currentJam) => clearSection(currentJam, sectionId), `Cleared ${sectionLabel}`);
       }

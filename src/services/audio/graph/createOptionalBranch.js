@@ -11,14 +11,14 @@ export function createOptionalBranch(createBranch) {
     removalTimer = null;
   }
 
-  function remove() {
+  function removeBranch() {
     cancelRemoval();
     branch?.disconnect();
     branch = null;
   }
 
   return {
-    remove,
+    remove: removeBranch,
 
     activate(...values) {
       cancelRemoval();
@@ -30,7 +30,7 @@ export function createOptionalBranch(createBranch) {
     deactivate(tailSeconds, ...values) {
       if (branch && removalTimer === null) {
         branch.update(...values);
-        removalTimer = setTimeout(remove, tailSeconds * 1000);
+        removalTimer = setTimeout(removeBranch, tailSeconds * 1000);
       }
     },
   };

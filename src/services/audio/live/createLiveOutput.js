@@ -56,7 +56,7 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
     player = null;
   }
 
-  async function start() {
+  async function startOutput() {
     if (isRunning()) {
       return;
     }
@@ -73,7 +73,7 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
     applySettings();
   }
 
-  async function suspend() {
+  async function suspendOutput() {
     isStarted = false;
     if (context) {
       await context.suspend();
@@ -83,8 +83,8 @@ export function createLiveOutput({ audioApi, audioSession, sampleCache }) {
   }
 
   return {
-    start: () => enqueueTransition(start),
-    suspend: () => enqueueTransition(suspend),
+    start: () => enqueueTransition(startOutput),
+    suspend: () => enqueueTransition(suspendOutput),
     getCurrentTime: () => context?.currentTime ?? 0,
     stopAllVoices: () => player?.stopAllVoices(),
 

@@ -3,7 +3,7 @@ import { mapTracks } from '../../../music/jam';
 import { getStopFrame } from './voice';
 
 /** How many tones of a lane sound at once. A chord counts as three. */
-export const TONE_LIMITS = { melody: 8, chords: 12, bass: 4, rhythm: 8 };
+const TONE_LIMITS = { melody: 8, chords: 12, bass: 4, rhythm: 8 };
 
 function isChokedBy(voice, newVoice) {
   return (

@@ -14,7 +14,7 @@ import { linnStrumentProfile } from './linnStrumentProfile';
  * - `encodeColor({ color, level })` returns `colorBytes`, and
  *   `encodeLeds([{ address, colorBytes }])` the messages that set those LEDs.
  */
-export const CONTROLLER_PROFILES = [
+const CONTROLLER_PROFILES = [
   linnStrumentProfile,
   launchpadXProfile,
   launchpadMiniProfile,

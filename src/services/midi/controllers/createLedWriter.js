@@ -1,7 +1,7 @@
 /** Sends LED states to a controller, skipping each LED that already shows its color. */
 export function createLedWriter({ profile, sendMessages }) {
   const colorBytesByLed = new Map();
-  const shownColorsByAddress = new Map();
+  const sentColorsByAddress = new Map();
 
   function getColorBytes(led) {
     const key = `${led.color} ${led.level}`;
@@ -16,9 +16,9 @@ export function createLedWriter({ profile, sendMessages }) {
     writeLeds(leds) {
       const changedLeds = leds
         .map(({ address, led }) => ({ address, colorBytes: getColorBytes(led) }))
-        .filter(({ address, colorBytes }) => shownColorsByAddress.get(address) !== `${colorBytes}`);
+        .filter(({ address, colorBytes }) => sentColorsByAddress.get(address) !== `${colorBytes}`);
       for (const { address, colorBytes } of changedLeds) {
-        shownColorsByAddress.set(address, `${colorBytes}`);
+        sentColorsByAddress.set(address, `${colorBytes}`);
       }
       if (changedLeds.length > 0) {
         sendMessages(profile.encodeLeds(changedLeds));
@@ -26,6 +26,6 @@ export function createLedWriter({ profile, sendMessages }) {
     },
 
     /** Makes the next write send every LED. */
-    invalidateLeds: () => shownColorsByAddress.clear(),
+    invalidateLeds: () => sentColorsByAddress.clear(),
   };
 }

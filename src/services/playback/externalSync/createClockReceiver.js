@@ -24,7 +24,7 @@ export function createClockReceiver({ midiPort, onReport }) {
   /** The song position, in pulses, that the next pulse will mark. */
   let pulseIndex = 0;
 
-  function report(isPlaying, timestampMs) {
+  function reportTransport(isPlaying, timestampMs) {
     onReport({
       isPlaying,
       position: pulseIndex / PULSES_PER_STEP,
@@ -54,7 +54,7 @@ export function createClockReceiver({ midiPort, onReport }) {
     }
     lastPulseMs = timestampMs;
     filter.addPulse(timestampMs);
-    report(isRunning, filter.getPulseMs());
+    reportTransport(isRunning, filter.getPulseMs());
     pulseIndex += isRunning ? 1 : 0;
   }
 
@@ -67,7 +67,7 @@ export function createClockReceiver({ midiPort, onReport }) {
       isRunning = status !== STOP;
       pulseIndex = status === START ? 0 : pulseIndex;
     }
-    report(false, timestampMs);
+    reportTransport(false, timestampMs);
   }
 
   const unsubscribe = midiPort.subscribeToMessages(({ portId, bytes, timestampMs }) => {

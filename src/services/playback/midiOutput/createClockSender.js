@@ -19,13 +19,13 @@ export function createClockSender({ midiQueue, audioClock, clock, timing }) {
     messages.push({ position, leadMs, handle });
   }
 
-  function start(step) {
+  function startClock(step) {
     const transportMessages = step === 0 ? [[START]] : [encodeSongPosition(step), [CONTINUE]];
     transportMessages.forEach((bytes) => addMessage(bytes, step, START_LEAD_MS));
     nextPulseIndex = step * PULSES_PER_STEP;
   }
 
-  function stop() {
+  function stopClock() {
     if (nextPulseIndex === null) {
       return;
     }
@@ -35,13 +35,13 @@ export function createClockSender({ midiQueue, audioClock, clock, timing }) {
     midiQueue.addSystemMessage([STOP], clock.getMonotonicMs());
   }
 
-  function update({ isEnabled, currentTime, nextStep, isRetimed }) {
+  function updateClock({ isEnabled, currentTime, nextStep, isRetimed }) {
     if (!isEnabled) {
-      stop();
+      stopClock();
       return;
     }
     if (nextPulseIndex === null) {
-      start(Math.max(0, Math.ceil(timing.getPosition(currentTime))));
+      startClock(Math.max(0, Math.ceil(timing.getPosition(currentTime))));
     }
     messages = messages.filter(({ position }) => position >= nextStep - 1);
     if (isRetimed) {
@@ -56,5 +56,5 @@ export function createClockSender({ midiQueue, audioClock, clock, timing }) {
     }
   }
 
-  return { update, stop };
+  return { update: updateClock, stop: stopClock };
 }

@@ -104,7 +104,7 @@ export function createMidiQueue({ midiPort, clock }) {
     }
   }
 
-  function flush() {
+  function flushQueue() {
     if (!hasChanges) {
       return;
     }
@@ -130,7 +130,7 @@ export function createMidiQueue({ midiPort, clock }) {
   }
 
   return {
-    flush,
+    flush: flushQueue,
 
     /** Adds one note per pitch, and returns { setEndMs, cancel } for them all. */
     addNote({ channel, pitches, velocity, startMs, endMs }) {
@@ -168,7 +168,7 @@ export function createMidiQueue({ midiPort, clock }) {
     /** Ends every note now. */
     stopAllNotes() {
       notes.forEach(cancelNote);
-      flush();
+      flushQueue();
       midiPort.allNotesOff();
     },
   };

@@ -12,13 +12,13 @@ export function createStepNotifier({ getSecondsUntil, onStep }) {
 
   const isDue = (step) => getSecondsUntil(step) <= EARLY_TOLERANCE_SECONDS;
 
-  function update() {
+  function updateTimer() {
     clearTimeout(timer);
     const steps = [...eventsByStep.keys()];
     const dueSteps = steps.filter(isDue);
     const upcomingStep = steps[dueSteps.length];
     if (upcomingStep !== undefined) {
-      timer = setTimeout(update, Math.round(getSecondsUntil(upcomingStep) * 1000));
+      timer = setTimeout(updateTimer, Math.round(getSecondsUntil(upcomingStep) * 1000));
     }
     if (dueSteps.length > 0) {
       // After a stall only the latest step is reported: pulses and haptics never come in a burst.
@@ -30,7 +30,7 @@ export function createStepNotifier({ getSecondsUntil, onStep }) {
   }
 
   return {
-    update,
+    update: updateTimer,
     stop: () => clearTimeout(timer),
 
     /** Sets or replaces the events of `step`. New steps must be added in order. */

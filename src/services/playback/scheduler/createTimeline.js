@@ -35,7 +35,7 @@ export function createTimeline(initialJam, firstSectionId) {
   const getSegment = (step) => findSegment(getSegments(step, step + 1), step);
 
   /** Applies `editedJam` from `nextStep` on. `sectionId`, if given, plays from the next boundary. */
-  function revise(editedJam, nextStep, sectionId) {
+  function reviseTimeline(editedJam, nextStep, sectionId) {
     const currentStep = Math.max(nextStep - 1, 0);
     const current = getSegment(currentStep);
     const isQueuePending = queuedSegment !== null && queuedSegment.startStep > currentStep;
@@ -61,5 +61,5 @@ export function createTimeline(initialJam, firstSectionId) {
     }
   }
 
-  return { getSegments, getSegment, revise, discardHistory };
+  return { getSegments, getSegment, revise: reviseTimeline, discardHistory };
 }

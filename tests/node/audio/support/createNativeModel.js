@@ -27,7 +27,7 @@ export function getProcessedNodes({ nodes, destination }) {
 }
 
 export function checkTopology(context) {
-  const keptAliveNodes = findReachableNodes(
+  const retainedNodes = findReachableNodes(
     context.nodes.filter(({ type }) => type === 'keepAlive')
   );
   for (const node of getProcessedNodes(context)) {
@@ -35,7 +35,7 @@ export function checkTopology(context) {
       (node.type === 'keepAlive' || isExplicit(node)) && getTargetNodes(node).every(isExplicit);
     context.checkRule(node.outputs.size < 2 || isFanOutSafe, 'A fan-out joins explicit nodes');
     context.checkRule(!findReachableNodes(getTargetNodes(node)).has(node), 'There is no cycle');
-    context.checkRule(node.type !== 'delay' || keptAliveNodes.has(node), 'A delay is kept alive');
+    context.checkRule(node.type !== 'delay' || retainedNodes.has(node), 'A delay is kept alive');
   }
 }
 
@@ -169,7 +169,7 @@ export function createNativeModel() {
   model.audioApi = Object.fromEntries(
     Object.entries(factories).map(([name, create]) => [
       name,
-      function construct(...parameters) {
+      function constructNode(...parameters) {
         return create(...parameters);
       },
     ])
