@@ -1,6 +1,7 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { TRACK_LABELS } from '../../constants/labels';
 import { palette } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { useEditor } from '../../contexts/stores';
@@ -19,8 +20,8 @@ function CursorOutline({ cell, lane, firstRow, stepWidth }) {
   return <Animated.View style={[styles.outline, frame, positionStyle]} />;
 }
 
-/** One accessible view for a whole lane: a cursor that moves and edits through actions. */
-function CellCursor({ label, lane, firstRow, stepWidth }) {
+/** Makes a lane's cells, `children`, one accessible view: a cursor that edits through actions. */
+export default function CellCursor({ lane, firstRow, stepWidth, children, ...viewProps }) {
   const { track } = lane;
   const { editorStore, playbackStore, viewportStore, boardStore, completeHint } = useGrid();
   const { screenReader } = useServices();
@@ -59,20 +60,18 @@ function CellCursor({ label, lane, firstRow, stepWidth }) {
 
   return (
     <AdjustableView
-      label={label}
+      label={`${TRACK_LABELS[track]} notes`}
       valueText={description}
       actions={getCursorActions(note)}
       onAction={performAction}
-      style={styles.surface}
+      {...viewProps}
     >
+      {children}
       {cursor && <CursorOutline {...{ cell, lane, firstRow, stepWidth }} />}
     </AdjustableView>
   );
 }
 
-export default memo(CellCursor);
-
 const styles = StyleSheet.create({
-  surface: { position: 'absolute', inset: 0 },
   outline: { position: 'absolute', borderWidth: 2, borderRadius: 6, borderColor: palette.live },
 });

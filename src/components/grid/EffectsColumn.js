@@ -17,6 +17,9 @@ import HelpLabel from './HelpLabel';
 import LevelMeter from './LevelMeter';
 import { createEffectControls } from './model/createEffectControls';
 
+const PIP_WIDTH = 3;
+const PIP_SPACING = 6;
+
 const ACCESSIBILITY_ACTIONS = [
   { name: 'increment', label: 'More' },
   { name: 'decrement', label: 'Less' },
@@ -74,18 +77,17 @@ function EffectsColumn({ lane, column }) {
         )}
         <LevelMeter track={track} color={setColorAlpha(color, 0.55)} style={styles.meter} />
         <Icon size={16} color={amount > 0.8 ? palette.text : color} />
-        <View style={styles.pips}>
-          {EFFECT_TYPES.map((type) => (
-            <View
-              key={type}
-              style={[
-                styles.pip,
-                effects[type] > 0 && { backgroundColor: color },
-                type === effectType && styles.selectedPip,
-              ]}
-            />
-          ))}
-        </View>
+        {EFFECT_TYPES.map((type, index) => (
+          <View
+            key={type}
+            style={[
+              styles.pip,
+              { left: column.width / 2 + (index - 1) * PIP_SPACING - PIP_WIDTH / 2 },
+              effects[type] > 0 && { backgroundColor: color },
+              type === effectType && styles.selectedPip,
+            ]}
+          />
+        ))}
         <HelpLabel color={palette.text} style={[styles.helpLabel, { width: column.width }]}>
           {EFFECT_LABELS[effectType].short}
         </HelpLabel>
@@ -100,7 +102,6 @@ const styles = StyleSheet.create({
   column: {
     position: 'absolute',
     alignItems: 'center',
-    gap: 5,
     paddingTop: 9,
     borderRadius: radii.control,
     backgroundColor: palette.card,
@@ -108,8 +109,14 @@ const styles = StyleSheet.create({
   },
   fill: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopWidth: 2 },
   meter: { top: 54, bottom: 6, width: 6 },
-  pips: { flexDirection: 'row', gap: 2 },
-  pip: { width: 3, height: 3, borderRadius: 1.5, backgroundColor: palette.controlStrong },
-  selectedPip: { width: 8 },
+  pip: {
+    position: 'absolute',
+    top: 32,
+    width: PIP_WIDTH,
+    height: PIP_WIDTH,
+    borderRadius: PIP_WIDTH / 2,
+    backgroundColor: palette.controlStrong,
+  },
+  selectedPip: { top: 29, height: PIP_WIDTH + 3 },
   helpLabel: { top: 37 },
 });

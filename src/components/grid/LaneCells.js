@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TRACK_LABELS } from '../../constants/labels';
 import { useEditor, usePlayback } from '../../contexts/stores';
 import { getSilenceReason } from '../../music/jam';
 import CellCursor from './CellCursor';
@@ -21,7 +20,11 @@ function LaneCells({ lane, top, width }) {
   const laneProps = { lane, firstRow, stepWidth };
 
   return (
-    <View testID={`${track}-cells`} style={[styles.lane, { top, width, height: lane.height }]}>
+    <CellCursor
+      {...laneProps}
+      testID={`${track}-cells`}
+      style={[styles.lane, { top, width, height: lane.height }]}
+    >
       <View aria-hidden style={[styles.pages, silenceReason && styles.silent]}>
         {pages.map(({ key, ...page }) => (
           <LanePage key={key} {...laneProps} {...page} />
@@ -29,8 +32,7 @@ function LaneCells({ lane, top, width }) {
         {isPlaying && <NotePulses {...laneProps} />}
       </View>
       {silenceReason && <SilenceBadge reason={silenceReason} />}
-      <CellCursor label={`${TRACK_LABELS[track]} notes`} {...laneProps} />
-    </View>
+    </CellCursor>
   );
 }
 

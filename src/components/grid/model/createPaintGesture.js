@@ -59,6 +59,26 @@ export function createPaintGesture({ editorStore, boardStore, clock, feedback })
     feedback.nameChord(touch.heldChord, touch.startPosition);
   }
 
+  /** Redraws the draft when the finger enters another cell or the drag changes its kind. */
+  function drawStroke(position) {
+    const { stroke, target, cell: originCell } = touch;
+    const kind = getStrokeKind(stroke);
+    const { step, row } = getPointCell(stroke.points.at(-1));
+    const drawingKey = `${kind} ${step} ${row}`;
+    if (kind === 'tap' || drawingKey === touch.drawingKey) {
+      return;
+    }
+    touch.drawingKey = drawingKey;
+    clearInterval(touch.holdTimer);
+    const section = setDraft((unedited) => applyStroke(getJam(), unedited, stroke));
+    const drawnCell = kind === 'vertical' ? { ...originCell, row } : { ...originCell, step, row };
+    const drawnNote = findNote(section, drawnCell);
+    if (kind !== 'horizontal' && drawnNote) {
+      feedback.playNote(drawnNote, target, position);
+    }
+    feedback.releaseNote();
+  }
+
   function commitDraft() {
     commitEdit(touch.editSection);
     return touch.heldChord ? 'holdChord' : 'drag';
@@ -97,7 +117,6 @@ export function createPaintGesture({ editorStore, boardStore, clock, feedback })
       const stroke = { track, points: [point] };
       lastTap = null;
       touch = { target, sectionId, cell, note, firstTap, stroke, startPosition: position };
-      touch.previewCell = cell;
       if (existingNote?.track === 'chords') {
         touch.holdTimer = setInterval(advanceHeldChord, HOLD_DURATION_MS);
       }
@@ -108,33 +127,12 @@ export function createPaintGesture({ editorStore, boardStore, clock, feedback })
       if (!touch || touch.heldChord) {
         return;
       }
-      const { stroke, startPosition, target, previewCell } = touch;
+      const { stroke, startPosition, target } = touch;
       const distance = Math.hypot(position.x - startPosition.x, position.y - startPosition.y);
-      if (stroke.points.length === 1 && distance < TOUCH_SLOP) {
-        return;
+      if (stroke.points.length > 1 || distance >= TOUCH_SLOP) {
+        stroke.points.push(target.getPoint(position));
+        drawStroke(position);
       }
-      stroke.points.push(target.getPoint(position));
-      const kind = getStrokeKind(stroke);
-      if (kind === 'tap') {
-        return;
-      }
-      clearInterval(touch.holdTimer);
-      const cell = { track: stroke.track, ...getPointCell(stroke.points.at(-1)) };
-      const isNewCell = cell.row !== previewCell.row || cell.step !== previewCell.step;
-      if (!isNewCell && kind === touch.kind) {
-        return;
-      }
-      touch.kind = kind;
-      touch.previewCell = cell;
-      const section = setDraft((unedited) => applyStroke(getJam(), unedited, stroke));
-      const drawnNote = findNote(
-        section,
-        kind === 'vertical' ? { ...cell, step: touch.cell.step } : cell
-      );
-      if (kind !== 'horizontal' && drawnNote) {
-        feedback.playNote(drawnNote, target, position);
-      }
-      feedback.releaseNote();
     },
 
     /** Returns the gesture that was made: 'tap', 'doubleTap', 'drag' or 'holdChord'. */
