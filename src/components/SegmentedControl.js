@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: space.xs,
     paddingVertical: space.sm,
     borderRadius: radii.control,
   },

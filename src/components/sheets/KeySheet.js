@@ -13,7 +13,7 @@ import SectionPreview from './SectionPreview';
 const WIDE_SHEET_WIDTH = 750;
 
 /** The width of both mode controls on one line, at the default text size. */
-const MODE_LINE_WIDTH = 430;
+const MODE_LINE_WIDTH = 460;
 
 function KeyRootPicker({ jamKey, isOneRow, onChange }) {
   return (
