@@ -1,5 +1,8 @@
 const MOVE_EVENT_COUNT = 8;
 
+/** Chromium turns a finger that lifts while moving into a fling, and drops the tap that stops it. */
+const REST_DURATION_MS = 200;
+
 function interpolatePoint(from, to, fraction) {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }
@@ -23,6 +26,7 @@ export async function createTouchscreen(page) {
       );
       await dispatchTouches('touchMove', points);
     }
+    await page.waitForTimeout(REST_DURATION_MS);
   }
 
   return {
