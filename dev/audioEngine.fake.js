@@ -1,5 +1,6 @@
 import { STEPS_PER_BAR, TRACKS } from '../src/constants/music';
 import { getStepSeconds } from '../src/music/timing';
+import { createEmitter } from '../src/utils/createEmitter';
 
 /** A low rate keeps exported test files small. */
 const SAMPLE_RATE = 8000;
@@ -34,7 +35,7 @@ export function createFakeAudioEngine() {
   const voices = [];
   const mixes = [];
   const loadedSoundKeys = new Set();
-  const interruptionListeners = new Set();
+  const interruptionEmitter = createEmitter();
   const originMs = performance.now();
 
   const getCurrentTime = () => (performance.now() - originMs) / 1000;
@@ -96,14 +97,11 @@ export function createFakeAudioEngine() {
       [...voices].forEach(cancelVoice);
     },
 
-    subscribeToInterruptions(listener) {
-      interruptionListeners.add(listener);
-      return () => interruptionListeners.delete(listener);
-    },
+    subscribeToInterruptions: interruptionEmitter.subscribe,
 
     /** Simulates a phone call or another app that takes the audio output. */
     interrupt() {
-      interruptionListeners.forEach((listener) => listener());
+      interruptionEmitter.emit();
       engine.suspend();
     },
 

@@ -1,10 +1,11 @@
 import { getStepSeconds } from '../src/music/timing';
+import { createEmitter } from '../src/utils/createEmitter';
 
 const INITIAL_BPM = 120;
 
 /** A plugin host's transport, with the controls that the host's own window would have. */
 export function createFakeHostTransport() {
-  const listeners = new Set();
+  const stateEmitter = createEmitter();
   let state = { isPlaying: false, bpm: INITIAL_BPM, position: 0, timestampMs: performance.now() };
 
   function getState() {
@@ -16,15 +17,12 @@ export function createFakeHostTransport() {
 
   function updateState(changes) {
     state = { ...getState(), ...changes };
-    listeners.forEach((listener) => listener(state));
+    stateEmitter.emit(state);
   }
 
   return {
     getState,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: stateEmitter.subscribe,
 
     play: () => updateState({ isPlaying: true }),
     stop: () => updateState({ isPlaying: false, position: 0 }),

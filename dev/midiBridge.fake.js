@@ -1,4 +1,4 @@
-import { createEmitter } from '../src/services/midi/createEmitter';
+import { createEmitter } from '../src/utils/createEmitter';
 
 export const FAKE_CONNECTION_DURATION_MS = 800;
 

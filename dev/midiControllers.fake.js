@@ -1,4 +1,4 @@
-import { createEmitter } from '../src/services/midi/createEmitter';
+import { createEmitter } from '../src/utils/createEmitter';
 
 /**
  * Simulated surface controllers. They interpret the bytes that the fake MIDI port sends, as the

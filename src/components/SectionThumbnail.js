@@ -3,6 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { ROW_COUNTS, TRACKS } from '../constants/music';
 import { getNoteColor } from '../music/noteColors';
 import { getEndStep } from '../music/notes';
+import { appendPath } from './grid/drawing/paths';
 
 const LANE_GAP_ROWS = 1;
 
@@ -25,7 +26,7 @@ function createNotePaths(jam, section, width, rowHeight, strokeWidth) {
     const startX = note.step * stepWidth + inset;
     const endX = Math.min(getEndStep(note), section.lengthSteps) * stepWidth - inset;
     const line = `M${startX.toFixed(1)} ${y.toFixed(1)}H${endX.toFixed(2)}`;
-    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + line);
+    appendPath(pathsByColor, color, line);
   }
   return [...pathsByColor];
 }

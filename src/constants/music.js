@@ -14,6 +14,7 @@ export const GRID_LENGTHS = [8, 16, 32, 64];
 export const DEFAULT_GRID_LENGTH = 16;
 
 export const SEMITONES_PER_OCTAVE = 12;
+export const SEMITONES_PER_FIFTH = 7;
 export const DEGREE_COUNT = 7;
 export const STEPS_PER_BEAT = 4;
 export const STEPS_PER_BAR = 16;

@@ -1,12 +1,11 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
-import { ROW_COUNTS, SEMITONES_PER_OCTAVE } from '../constants/music';
+import { ROW_COUNTS, SEMITONES_PER_FIFTH, SEMITONES_PER_OCTAVE } from '../constants/music';
 import { palette } from '../constants/tokens';
 import { getDegreePitchClass, getScaleDegree } from './pitch';
 
 extend([a11yPlugin]);
 
-const SEMITONES_PER_FIFTH = 7;
 const HUE_DEGREES_PER_FIFTH = 30;
 const MIN_CONTRAST = 3;
 const MIN_BOOSTED_CONTRAST = 4.5;

@@ -1,8 +1,7 @@
-import { DEGREE_COUNT, SEMITONES_PER_OCTAVE } from '../../constants/music';
+import { DEGREE_COUNT, SEMITONES_PER_FIFTH, SEMITONES_PER_OCTAVE } from '../../constants/music';
 import { getDegreeSpelling } from '../../music/noteNames';
 import { createRange, getModulo } from '../../utils/math';
 
-const SEMITONES_PER_FIFTH = 7;
 const RELATIVE_MINOR_SEMITONES = 9;
 
 /** Returns the number of sharps in the key as the app spells it. Flats count as negative. */

@@ -1,5 +1,6 @@
 import { TRACKS } from '../../constants/music';
 import { getAudibleTracks } from '../../music/jam';
+import { createEmitter } from '../../utils/createEmitter';
 import { createSampleCache } from './createSampleCache';
 import { getMixSettings } from './graph/mixSettings';
 import { createLiveOutput } from './live/createLiveOutput';
@@ -26,10 +27,10 @@ export function createAudioEngine({
     audioSession,
     sampleCache,
   });
-  const interruptionListeners = new Set();
+  const interruptionEmitter = createEmitter();
 
   audioSession.subscribeToInterruptions(() => {
-    interruptionListeners.forEach((listener) => listener());
+    interruptionEmitter.emit();
     return liveOutput.suspend();
   });
 
@@ -43,10 +44,7 @@ export function createAudioEngine({
       await sampleCache.loadSound(track, soundIndex);
     },
 
-    subscribeToInterruptions(listener) {
-      interruptionListeners.add(listener);
-      return () => interruptionListeners.delete(listener);
-    },
+    subscribeToInterruptions: interruptionEmitter.subscribe,
 
     renderMix(barCount, options) {
       const files = [{ track: null, tracks: getAudibleTracks(options.jam) }];

@@ -1,5 +1,5 @@
 import { MIDI_CHANNEL_COUNT } from '../../constants/music';
-import { createEmitter } from './createEmitter';
+import { createEmitter } from '../../utils/createEmitter';
 import { createPortConnection } from './createPortConnection';
 
 /**

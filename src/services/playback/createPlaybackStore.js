@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { createEmitter } from '../../utils/createEmitter';
 import { createHapticFeedback } from './createHapticFeedback';
 import { createTransport, STOPPED_STATE } from './createTransport';
 import { createExternalSync } from './externalSync/createExternalSync';
@@ -10,7 +11,7 @@ import { createExternalSync } from './externalSync/createExternalSync';
 export function createPlaybackStore(dependencies) {
   const { audioEngine, midiPort, hostTransport, editorStore, preferencesStore } = dependencies;
   const store = createStore(() => ({ ...STOPPED_STATE, transportSource: null, externalBpm: null }));
-  const stepListeners = new Set();
+  const stepEmitter = createEmitter();
   const hapticFeedback = createHapticFeedback(dependencies);
 
   const transport = createTransport(dependencies, {
@@ -34,7 +35,7 @@ export function createPlaybackStore(dependencies) {
     if (stepEvent.sectionId !== playingSectionId) {
       store.setState({ playingSectionId: stepEvent.sectionId });
     }
-    stepListeners.forEach((listener) => listener(stepEvent));
+    stepEmitter.emit(stepEvent);
   }
 
   /** With an external transport, this joins it if it is running and otherwise does nothing. */
@@ -110,10 +111,7 @@ export function createPlaybackStore(dependencies) {
     getStepSeconds: transport.getStepSeconds,
     getSegments: transport.getSegments,
 
-    subscribeToSteps(listener) {
-      stepListeners.add(listener);
-      return () => stepListeners.delete(listener);
-    },
+    subscribeToSteps: stepEmitter.subscribe,
 
     /** Silences the app in the background. An external transport is ignored until `resume`. */
     suspend() {
